@@ -1,0 +1,4 @@
+export * from './conflicts'
+export * from './fields'
+export * from './purge'
+export * from './records'
