@@ -1,0 +1,28 @@
+/** A failure whose message is written for the card maker: what happened, and what to do. */
+export class UserError extends Error {
+  override name = 'UserError'
+}
+
+export const DISK_FULL =
+  'This device is out of storage space. Free some up, then try again.'
+const UNEXPECTED =
+  'Something went wrong, and nothing was lost. Please try again.'
+
+// As Android, iOS, SQLite and browsers word it.
+const DISK_FULL_SIGNS =
+  /ENOSPC|no space left|enough space|out of space|disk is full|quota/i
+
+export function isDiskFull(error: unknown): boolean {
+  return (
+    DISK_FULL_SIGNS.test(String(error)) ||
+    (error instanceof Error &&
+      error.cause !== undefined &&
+      isDiskFull(error.cause))
+  )
+}
+
+/** Words for any failure. A developer's message never reaches the screen. */
+export function explain(error: unknown): string {
+  if (error instanceof UserError) return error.message
+  return isDiskFull(error) ? DISK_FULL : UNEXPECTED
+}
