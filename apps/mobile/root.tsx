@@ -1,0 +1,14 @@
+import './global.css'
+import { ExpoRoot } from 'expo-router'
+import { ServicesContext } from '@/hooks/use-services'
+import type { Services } from '@/lib/services'
+
+const routes = require.context('./app')
+
+export function Root({ services }: { services: Services }) {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  )
+}
