@@ -1,5 +1,6 @@
 import './global.css'
 import { ExpoRoot } from 'expo-router'
+import { AppShell } from '@/components/app/app-shell'
 import { ServicesContext } from '@/hooks/use-services'
 import type { Services } from '@/lib/services'
 
@@ -8,7 +9,9 @@ const routes = require.context('./app')
 export function Root({ services }: { services: Services }) {
   return (
     <ServicesContext value={services}>
-      <ExpoRoot context={routes} />
+      <AppShell>
+        <ExpoRoot context={routes} />
+      </AppShell>
     </ServicesContext>
   )
 }

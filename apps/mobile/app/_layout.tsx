@@ -1,5 +1,33 @@
-import { Stack } from 'expo-router'
+import {
+  DefaultTheme,
+  type ErrorBoundaryProps,
+  Stack,
+  ThemeProvider,
+} from 'expo-router'
+import { FailurePage } from '@/components/app/failure-page'
+import { usePalette } from '@/hooks/use-palette'
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  return (
+    <FailurePage
+      title="This screen could not be shown"
+      error={error}
+      onRetry={retry}
+    />
+  )
+}
 
 export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />
+  const { background } = usePalette()
+  return (
+    // The navigator's own ground is grey, and would flash between screens.
+    <ThemeProvider
+      value={{
+        ...DefaultTheme,
+        colors: { ...DefaultTheme.colors, background },
+      }}
+    >
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  )
 }

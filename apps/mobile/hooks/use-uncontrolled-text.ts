@@ -1,0 +1,30 @@
+import { useLayoutEffect, useRef, useState } from 'react'
+import type { TextInput } from 'react-native'
+
+/**
+ * Writing to an input can end dictation, so what is typed is never echoed back.
+ * The input is rewritten only when `value` changes to something else, as on a reset.
+ */
+export function useUncontrolledText(value: string) {
+  const input = useRef<TextInput>(null)
+  const [text, setText] = useState(value)
+  const [lastValue, setLastValue] = useState(value)
+  const [mount, setMount] = useState({ key: 0, defaultValue: value })
+  const [timesCleared, setTimesCleared] = useState(0)
+
+  if (value !== lastValue) {
+    setLastValue(value)
+    if (value !== text) {
+      setText(value)
+      // Clearing in place keeps the keyboard up. Other text needs a new input.
+      if (value === '') setTimesCleared(timesCleared + 1)
+      else setMount({ key: mount.key + 1, defaultValue: value })
+    }
+  }
+
+  useLayoutEffect(() => {
+    if (timesCleared > 0) input.current?.clear()
+  }, [timesCleared])
+
+  return { input, mount, text, onTyped: setText }
+}
