@@ -12,17 +12,24 @@ const UNEXPECTED =
 const DISK_FULL_SIGNS =
   /ENOSPC|no space left|enough space|out of space|disk is full|quota/i
 
+/** Reads only the root cause, since a wrapper may quote the user's own text. */
 export function isDiskFull(error: unknown): boolean {
-  return (
-    DISK_FULL_SIGNS.test(String(error)) ||
-    (error instanceof Error &&
-      error.cause !== undefined &&
-      isDiskFull(error.cause))
-  )
+  const cause = (error as Error | null | undefined)?.cause
+  return cause ? isDiskFull(cause) : DISK_FULL_SIGNS.test(String(error))
+}
+
+/** A failure as the store holds it, already in words. */
+export interface Failure {
+  userMessage: string
+}
+
+function isFailure(error: unknown): error is Failure {
+  return typeof error === 'object' && error !== null && 'userMessage' in error
 }
 
 /** Words for any failure. A developer's message never reaches the screen. */
 export function explain(error: unknown): string {
   if (error instanceof UserError) return error.message
+  if (isFailure(error)) return error.userMessage
   return isDiskFull(error) ? DISK_FULL : UNEXPECTED
 }
