@@ -1,0 +1,55 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react'
+import type { Storage } from '@/data/storage'
+import { type Failure, explain } from '@/lib/errors'
+import type { Services } from '@/lib/services'
+
+/** What thunks and endpoints are handed. */
+export interface StoreContext {
+  storage: Storage
+  services: Services
+}
+
+type Job = (context: StoreContext) => Promise<unknown>
+
+const runJob: BaseQueryFn<Job, unknown, Failure> = async (job, { extra }) => {
+  try {
+    return { data: (await job(extra as StoreContext)) ?? null }
+  } catch (error) {
+    return { error: { userMessage: explain(error) } }
+  }
+}
+
+/** Everything read from SQLite has this one tag, which each commit invalidates. */
+export const STORED = 'stored'
+
+/** Each feature injects its endpoints from a file of its own. */
+export const api = createApi({
+  baseQuery: runJob,
+  tagTypes: [STORED],
+  endpoints: () => ({}),
+})
+
+/** An endpoint that takes its argument and result types from the function it runs. */
+export function running<Result, Arg = void>(
+  work: (context: StoreContext, arg: Arg) => Promise<Result>,
+) {
+  return {
+    query:
+      (arg: Arg): Job =>
+      (context) =>
+        work(context, arg),
+    transformResponse: (result: unknown) => result as Result,
+  }
+}
+
+type DataCall<Result, Arg> = (storage: Storage, arg: Arg) => Promise<Result>
+
+/** `build.mutation(writing(addCard))` */
+export function writing<Result, Arg = void>(call: DataCall<Result, Arg>) {
+  return running(({ storage }, arg: Arg) => call(storage, arg))
+}
+
+/** `build.query(watching(getCard))`: it runs again after each commit while a screen shows it. */
+export function watching<Result, Arg = void>(call: DataCall<Result, Arg>) {
+  return { ...writing(call), providesTags: [STORED] as const }
+}

@@ -1,0 +1,35 @@
+import { findRepeat, getCard } from '@/data/card-reads'
+import { countCards, findCardIds } from '@/data/card-search'
+import { addCard, editCard } from '@/data/card-writes'
+import { bringBack, deleteRecord } from '@/data/deletion'
+import { inspectPicked } from '@/data/picked-picture'
+import { rebuildThumbnail } from '@/data/thumbnails'
+import { api, watching, writing } from './api'
+
+export const cardsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    card: build.query(watching(getCard)),
+    cardCount: build.query(watching(countCards)),
+    repeat: build.query(watching(findRepeat)),
+    snapshotCardIds: build.mutation(writing(findCardIds)),
+    inspectPicked: build.mutation(writing(inspectPicked)),
+    addCard: build.mutation(writing(addCard)),
+    editCard: build.mutation(writing(editCard)),
+    rebuildThumbnail: build.mutation(writing(rebuildThumbnail)),
+    deleteRecord: build.mutation(writing(deleteRecord)),
+    bringBack: build.mutation(writing(bringBack)),
+  }),
+})
+
+export const {
+  useCardQuery,
+  useCardCountQuery,
+  useRepeatQuery,
+  useSnapshotCardIdsMutation,
+  useInspectPickedMutation,
+  useAddCardMutation,
+  useEditCardMutation,
+  useRebuildThumbnailMutation,
+  useDeleteRecordMutation,
+  useBringBackMutation,
+} = cardsApi

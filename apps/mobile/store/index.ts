@@ -1,0 +1,39 @@
+import {
+  type ThunkAction,
+  type UnknownAction,
+  combineSlices,
+  configureStore,
+} from '@reduxjs/toolkit'
+import { STORED, type StoreContext, api } from './api'
+
+const reducer = combineSlices(api)
+
+export function createStore(context: StoreContext) {
+  const store = configureStore({
+    reducer,
+    devTools: false,
+    middleware: (defaults) =>
+      // The two development checks walk the whole state, which stalls a large deck.
+      defaults({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+    // The default waits for the next frame, which would show each search result a frame late.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+  })
+  context.storage.onCommit(() =>
+    store.dispatch(api.util.invalidateTags([STORED])),
+  )
+  return store
+}
+
+export type AppStore = ReturnType<typeof createStore>
+export type AppState = ReturnType<typeof reducer>
+export type AppDispatch = AppStore['dispatch']
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  AppState,
+  StoreContext,
+  UnknownAction
+>
