@@ -1,0 +1,67 @@
+// Expo compiles this file alone. The hook lets it import the theme.
+import 'tsx/cjs'
+import type { ExpoConfig } from 'expo/config'
+import { PALETTES } from './lib/theme'
+
+const APP_ID = 'app.tornleaf'
+
+const photosPermission =
+  'Tornleaf copies the photos that you choose into your deck, at full quality.'
+const cameraPermission =
+  'Tornleaf uses the camera to photograph a card that you have made.'
+const localNetworkPermission =
+  'Tornleaf reaches your sync server on this network, to keep your devices in step.'
+
+const config: ExpoConfig = {
+  name: 'Tornleaf',
+  slug: 'tornleaf',
+  version: '1.0.0',
+  scheme: 'tornleaf',
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: localNetworkPermission },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    // Expo's template and expo-media-library declare these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    [
+      'expo-splash-screen',
+      {
+        backgroundColor: PALETTES.light.background,
+        dark: { backgroundColor: PALETTES.dark.background },
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission, cameraPermission, microphonePermission: false },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission,
+        savePhotosPermission: false,
+        // The grid of allowed photos has its own button to allow more.
+        preventAutomaticLimitedAccessAlert: true,
+        // An app that only picks photos needs no access to the whole library.
+        granularPermissions: [],
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+  ],
+}
+
+export default config

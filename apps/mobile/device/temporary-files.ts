@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto'
+import { File, Paths } from 'expo-file-system'
+import { placeFor } from './files'
+import type { Temporaries } from './temporaries'
+
+async function discard(uri: string) {
+  // Outside the cache, the address may be the user's own file.
+  if (!uri.startsWith(Paths.cache.uri)) return
+  const file = new File(uri)
+  if (file.exists) file.delete()
+}
+
+/** Gives the address of a new file in the cache, or leaves nothing if `write` fails. */
+export async function writeTemporaryFile(
+  write: (target: File) => Promise<void>,
+): Promise<string> {
+  const target = placeFor({ area: 'cache', path: `picked/${randomUUID()}` })
+  try {
+    await write(target)
+    return target.uri
+  } catch (error) {
+    await discard(target.uri)
+    throw error
+  }
+}
+
+export const temporaryFiles: Temporaries = {
+  // Android hands over a stream, and iOS a file in a folder that it may empty.
+  makeReadable: (uri) =>
+    writeTemporaryFile((target) => new File(uri).copy(target)),
+  discard,
+  release: (reference) => reference.release(),
+}
