@@ -1,0 +1,24 @@
+// First, because the router reads the page's address as it loads.
+import { switches } from './switches'
+import '@expo/metro-runtime'
+import { registerRootComponent } from 'expo'
+import { Root } from '@/root'
+import { showNotice } from './notice'
+import { becomeOnlyTab } from './only-tab'
+import { services } from './services'
+import { serveStoredFiles } from './stand-ins/stored-files'
+import { rememberAccess } from './stand-ins/system-settings'
+
+function App() {
+  return <Root services={services} />
+}
+
+async function start() {
+  rememberAccess(switches)
+  await Promise.all([becomeOnlyTab(), serveStoredFiles()])
+  registerRootComponent(App)
+}
+
+start().catch((error: unknown) => {
+  showNotice(`Tornleaf could not start. ${String(error)}`)
+})
