@@ -8,6 +8,7 @@ import {
   recordKey,
 } from '@tornleaf/schemas'
 import type { SQL } from 'drizzle-orm'
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { pick } from 'es-toolkit/object'
 import type { Db } from './database'
 import { isAmong } from './sql'
@@ -36,9 +37,10 @@ export async function selectRecords<E extends Entity>(
   limit = NO_LIMIT,
 ): Promise<FullRecord<E>[]> {
   const fields = Object.keys(payloadSchemas[entity].shape)
+  const table: SQLiteTable = RECORD_TABLES[entity]
   const rows: Record<string, unknown>[] = await db
     .select()
-    .from(RECORD_TABLES[entity as Entity])
+    .from(table)
     .where(where)
     .limit(limit)
   // Each payload field is the column of the same name.

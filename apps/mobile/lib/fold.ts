@@ -6,7 +6,7 @@ const DASHES = /[\u058a\u05be\u2010-\u2015\u2212\u2e3a\u2e3b\u301c]/g
 // Only the marks that writers may leave out: accents, and Hebrew, Arabic and Syriac
 // vowel points. In Hindi, Thai or Japanese a mark makes a different letter.
 const OPTIONAL_MARKS =
-  /(?=\p{M})[\u0300-\u08ff\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff\ufe00-\ufe2f]/gu
+  /(?=\p{M})(?:[\u0300-\u08ff]|[\u1ab0-\u1aff]|[\u1dc0-\u20ff]|[\ufe00-\ufe2f])/gu
 
 // Joiners, direction marks, the Arabic stretch stroke and dictation's placeholder.
 const UNSEEN = /[\p{Cf}\0\u0640\ufffc]/gu

@@ -1,0 +1,3 @@
+import { workspaceConfig } from '@tornleaf/eslint-config'
+
+export default workspaceConfig(import.meta.dirname)
