@@ -113,3 +113,27 @@ export async function countCards(
   )
   return row?.total ?? 0
 }
+
+export interface PageRequest {
+  after: CardCursor | null
+  limit: number
+}
+
+export interface CardPage {
+  cards: Card[]
+  /** How many cards match in all. Only the first page has it. */
+  total?: number
+}
+
+export async function findCardPage(
+  storage: Storage,
+  filter: CardFilter,
+  page: PageRequest,
+): Promise<CardPage> {
+  const found = await findCards(storage, { filter, ...page })
+  if (page.after) return { cards: found }
+  // A first page that is not full has counted the matches already.
+  const total =
+    found.length < page.limit ? found.length : await countCards(storage, filter)
+  return { cards: found, total }
+}

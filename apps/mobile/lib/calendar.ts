@@ -29,3 +29,10 @@ export function lastDay({ firstDay, precision }: Period): string {
 export function isInTheFuture(period: Period, now: number): boolean {
   return period.firstDay > localDay(now)
 }
+
+export function periodMade(card: {
+  dateMade: string
+  datePrecision: DatePrecision
+}): Period {
+  return { firstDay: card.dateMade, precision: card.datePrecision }
+}

@@ -1,4 +1,5 @@
-import { memoize } from 'es-toolkit'
+import { memoize } from 'es-toolkit/function'
+import { fold } from './fold'
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 const SHORTEST_ABBREVIATION = 3
@@ -6,7 +7,7 @@ const ENGLISH_FILLERS =
   'st nd rd th of the monday tuesday wednesday thursday friday saturday sunday'
 
 function wordsIn(text: string): string[] {
-  return text.toLowerCase().match(/[\p{L}\p{M}]+/gu) ?? []
+  return fold(text).match(/[\p{L}\p{M}]+/gu) ?? []
 }
 
 /** For each month, every word that a language may use in a date of that month. */

@@ -3,7 +3,6 @@ import { countCards, findCardIds } from '@/data/card-search'
 import { addCard, editCard } from '@/data/card-writes'
 import { bringBack, deleteRecord } from '@/data/deletion'
 import { inspectPicked } from '@/data/picked-picture'
-import { rebuildThumbnail } from '@/data/thumbnails'
 import { api, watching, writing } from './api'
 
 export const cardsApi = api.injectEndpoints({
@@ -15,7 +14,6 @@ export const cardsApi = api.injectEndpoints({
     inspectPicked: build.mutation(writing(inspectPicked)),
     addCard: build.mutation(writing(addCard)),
     editCard: build.mutation(writing(editCard)),
-    rebuildThumbnail: build.mutation(writing(rebuildThumbnail)),
     deleteRecord: build.mutation(writing(deleteRecord)),
     bringBack: build.mutation(writing(bringBack)),
   }),
@@ -29,7 +27,6 @@ export const {
   useInspectPickedMutation,
   useAddCardMutation,
   useEditCardMutation,
-  useRebuildThumbnailMutation,
   useDeleteRecordMutation,
   useBringBackMutation,
 } = cardsApi

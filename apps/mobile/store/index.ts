@@ -5,8 +5,16 @@ import {
   configureStore,
 } from '@reduxjs/toolkit'
 import { STORED, type StoreContext, api } from './api'
+import { browsingSlice } from './deck'
+import { thumbnailRepairsSlice } from './pictures'
+import { searchSlice } from './search'
 
-const reducer = combineSlices(api)
+const reducer = combineSlices(
+  browsingSlice,
+  searchSlice,
+  thumbnailRepairsSlice,
+  api,
+)
 
 export function createStore(context: StoreContext) {
   const store = configureStore({

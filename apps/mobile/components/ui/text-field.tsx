@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native'
 import { usePalette } from '@/hooks/use-palette'
 import { useUncontrolledText } from '@/hooks/use-uncontrolled-text'
 import { cn } from '@/lib/cn'
+import { formatNumber } from '@/lib/wording'
 import { FieldMessage } from './field-message'
 import { Icon } from './icon'
 import { Text } from './text'
@@ -118,7 +119,7 @@ function Counter({ text, limit }: { text: string; limit: number }) {
       variant="caption"
       className={cn('text-right', count > limit && 'text-destructive')}
     >
-      {`${count.toLocaleString('en-US')} of ${limit.toLocaleString('en-US')}`}
+      {`${formatNumber(count)} of ${formatNumber(limit)}`}
     </Text>
   )
 }

@@ -1,0 +1,101 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import { type ReactNode, useCallback, useState } from 'react'
+import { View, useWindowDimensions } from 'react-native'
+import { ErrorState } from '@/components/ui/error-state'
+import { Loading } from '@/components/ui/loading'
+import type { Card } from '@/data/card-reads'
+import type { CardResults } from '@/hooks/use-card-results'
+import { CardTile } from './card-tile'
+
+// With a tile's own margin, this makes the screen's gutter of 16.
+const EDGE = 10
+const GAP = 12
+// Left on, the list jumps when a search is cleared.
+const NO_ANCHORING = { disabled: true }
+
+function columnsFor(width: number, fontScale: number): number {
+  const narrowestTile = (width < 600 ? 100 : 124) * Math.max(1, fontScale)
+  return Math.max(1, Math.floor((width - 2 * EDGE) / (narrowestTile + GAP)))
+}
+
+const idOf = (card: Card) => card.id
+
+interface Props {
+  /** From useCardResults. */
+  results: CardResults
+  onPressCard: (card: Card) => void
+  /** A tile is a link, unless pressing it chooses the card. */
+  tileRole?: 'link' | 'button'
+  /** A few words to lay over a tile: "Card 2". */
+  badgeOf?: (card: Card) => string | undefined
+  /** Scrolls away with the tiles. */
+  header?: ReactNode
+  empty: ReactNode
+  bottomInset?: number
+}
+
+export function CardGrid({
+  results: { cards, total, error, loadMore, retry },
+  onPressCard,
+  tileRole = 'link',
+  badgeOf,
+  header,
+  empty,
+  bottomInset = 0,
+}: Props) {
+  const window = useWindowDimensions()
+  const [width, setWidth] = useState(window.width)
+
+  const renderTile = useCallback<ListRenderItem<Card>>(
+    ({ item }) => (
+      <CardTile
+        card={item}
+        role={tileRole}
+        badge={badgeOf?.(item)}
+        onPress={onPressCard}
+      />
+    ),
+    [tileRole, badgeOf, onPressCard],
+  )
+
+  function status() {
+    if (error)
+      return (
+        <ErrorState
+          title="Your cards could not be read"
+          error={error}
+          onRetry={retry}
+        />
+      )
+    if (total === undefined) return <Loading label="Loading cards" />
+    return total === 0 ? empty : null
+  }
+
+  return (
+    <View
+      className="flex-1"
+      // A covered screen can measure as nothing.
+      onLayout={({ nativeEvent }) =>
+        setWidth(nativeEvent.layout.width || width)
+      }
+    >
+      <FlashList
+        data={cards}
+        keyExtractor={idOf}
+        renderItem={renderTile}
+        numColumns={columnsFor(width, window.fontScale)}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{
+          paddingHorizontal: EDGE,
+          paddingBottom: bottomInset,
+        }}
+        ListHeaderComponent={<View className="px-1.5">{header}</View>}
+        ListFooterComponent={<View className="px-1.5">{status()}</View>}
+      />
+    </View>
+  )
+}
