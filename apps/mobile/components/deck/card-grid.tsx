@@ -1,10 +1,11 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list'
-import { type ReactNode, useCallback, useState } from 'react'
+import { type ReactNode, useCallback } from 'react'
 import { View, useWindowDimensions } from 'react-native'
 import { ErrorState } from '@/components/ui/error-state'
 import { Loading } from '@/components/ui/loading'
 import type { Card } from '@/data/card-reads'
 import type { CardResults } from '@/hooks/use-card-results'
+import { useLayoutSize } from '@/hooks/use-layout-size'
 import { CardTile } from './card-tile'
 
 // With a tile's own margin, this makes the screen's gutter of 16.
@@ -44,7 +45,7 @@ export function CardGrid({
   bottomInset = 0,
 }: Props) {
   const window = useWindowDimensions()
-  const [width, setWidth] = useState(window.width)
+  const { size, onLayout } = useLayoutSize()
 
   const renderTile = useCallback<ListRenderItem<Card>>(
     ({ item }) => (
@@ -72,18 +73,12 @@ export function CardGrid({
   }
 
   return (
-    <View
-      className="flex-1"
-      // A covered screen can measure as nothing.
-      onLayout={({ nativeEvent }) =>
-        setWidth(nativeEvent.layout.width || width)
-      }
-    >
+    <View className="flex-1" onLayout={onLayout}>
       <FlashList
         data={cards}
         keyExtractor={idOf}
         renderItem={renderTile}
-        numColumns={columnsFor(width, window.fontScale)}
+        numColumns={columnsFor((size ?? window).width, window.fontScale)}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={NO_ANCHORING}
