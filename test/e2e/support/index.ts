@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test'
+export * from './accessibility'
+export * from './app'
+export * from './downloads'
+export * from './fixtures'
+export * from './pictures'
+export * from './stored-files'
+export * from './viewports'
