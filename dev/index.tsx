@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo'
 import { Root } from '@/root'
 import { showNotice } from './notice'
 import { becomeOnlyTab } from './only-tab'
+import { fillDeck } from './sample/fill-deck'
 import { services } from './services'
 import { serveStoredFiles } from './stand-ins/stored-files'
 import { rememberAccess } from './stand-ins/system-settings'
@@ -16,6 +17,10 @@ function App() {
 async function start() {
   rememberAccess(switches)
   await Promise.all([becomeOnlyTab(), serveStoredFiles()])
+  if (switches.sample !== undefined) {
+    showNotice('Tearing paper for the sample deck…')
+    await fillDeck(services, switches)
+  }
   registerRootComponent(App)
 }
 

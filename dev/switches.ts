@@ -1,9 +1,9 @@
 const address = new URL(location.href)
 
-function take(name: string): string | null {
+function take(name: string): string | undefined {
   const value = address.searchParams.get(name)
   address.searchParams.delete(name)
-  return value
+  return value ?? undefined
 }
 
 /** What the page's address asks of the dev entry. */
