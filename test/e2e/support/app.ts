@@ -1,3 +1,4 @@
+import { stringify } from 'node:querystring'
 import { expect, type FileChooser, type Page } from '@playwright/test'
 import type { Suit } from '@tornleaf/schemas'
 import { makePicture, type Picture } from './pictures'
@@ -10,6 +11,16 @@ interface NewCard {
   date?: string
   suit?: Suit
   statement?: string
+}
+
+/** The dev entry's switches of the same names. */
+export interface Sample {
+  /** How many cards. */
+  sample: number
+  readings?: number
+  /** How many distinct pictures the cards share. */
+  pictures?: number
+  seed?: number
 }
 
 /** The first button or link of exactly this name on the screen in front. */
@@ -39,6 +50,12 @@ export async function chooseFiles(
     control(page, controlName).click(),
   ])
   await chooser.setFiles(files)
+}
+
+/** Fills the empty deck with generated cards, and ends on the Deck. */
+export async function openSample(page: Page, sample: Sample) {
+  await page.goto(`/?${stringify({ ...sample })}`)
+  await control(page, 'Add Card').waitFor()
 }
 
 /** Goes to the Deck. An open app is not loaded again, so this works offline too. */
