@@ -1,12 +1,10 @@
-import { createApp } from './create-app'
 import { exitWith } from './failures'
 import { readSettings } from './settings'
+import { startServer } from './start-server'
 
 async function serve() {
-  const settings = readSettings(process.env)
-  const app = await createApp(settings)
+  const app = await startServer(readSettings(process.env))
   app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true })
-  await app.listen(settings.port, settings.host)
   console.log(`The sync server is listening at ${await app.getUrl()}`)
 }
 

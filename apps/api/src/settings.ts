@@ -50,7 +50,7 @@ const environmentSchema = z.object({
 })
 
 /** Names every setting at fault but quotes none, since one holds a password. */
-export function readSettings(environment: NodeJS.ProcessEnv) {
+export function readSettings(environment: Record<string, string | undefined>) {
   const given = Object.entries(environment)
     .map(([name, value]) => [name, value?.trim()] as const)
     .filter(([, value]) => value)

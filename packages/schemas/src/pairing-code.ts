@@ -6,7 +6,8 @@ const LENGTH = 10
 const WHOLE_CODE = new RegExp(`^[${ALPHABET}]{${LENGTH}}$`)
 
 // Keyboards and messengers turn a hyphen into other dashes, and add invisible marks.
-const SEPARATORS = /[\s._\-\u00ad\u200b-\u2015\u2060\u2212\u30fc]/g
+const SEPARATORS =
+  /[\s._\-\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212\u30fc]/g
 
 export const PAIRING_CODE_LIFETIME_MS = 10 * 60 * 1000
 

@@ -29,12 +29,20 @@ export interface SpaceTally {
 
 const anythingWithId = z.object({ id: z.string() })
 
+function isSmallEnough(input: unknown): boolean {
+  try {
+    return jsonBytes(input) <= MAX_RECORD_BYTES
+  } catch {
+    // Nested too deeply to write out.
+    return false
+  }
+}
+
 /** The part of a push that needs no lock. */
 export function checkBatch(inputs: readonly unknown[]): CheckedBatch {
   const batch: CheckedBatch = { valid: [], refused: [], refusedIds: [] }
   inputs.forEach((input, index) => {
-    const parsed =
-      jsonBytes(input) <= MAX_RECORD_BYTES ? parseChangeRecord(input) : null
+    const parsed = isSmallEnough(input) ? parseChangeRecord(input) : null
     if (parsed?.success) {
       batch.valid.push({ index, record: parsed.data })
       return

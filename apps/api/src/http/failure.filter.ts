@@ -33,6 +33,9 @@ const STATUS: Record<RefusalReason, number> = {
 }
 
 const withStatus = z.object({ status: z.number() })
+const hangUp = z.object({
+  code: z.enum(['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE']),
+})
 const withPath = z.object({ path: z.string() })
 
 /** Also words what the router and the body parser turn away. */
@@ -55,7 +58,7 @@ export class FailureFilter implements ExceptionFilter {
     const request = host.switchToHttp().getRequest<Request>()
     const response = host.switchToHttp().getResponse<Response>()
     // A phone that loses its signal is no fault of the server's.
-    if (request.socket.destroyed) return
+    if (request.socket.destroyed && hangUp.safeParse(error).success) return
 
     const refusal = asRefusal(error)
     if (!refusal) {

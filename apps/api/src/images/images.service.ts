@@ -18,6 +18,8 @@ export function isHeldImage(spaceId: string, sha256: string) {
   )
 }
 
+class MissingChunk extends Error {}
+
 @Injectable()
 export class ImagesService {
   constructor(private readonly database: Database) {}
@@ -44,7 +46,7 @@ export class ImagesService {
             eq(imageChunks.position, position),
           ),
         )
-      if (!chunk) throw new Refusal('noSuchImage')
+      if (!chunk) throw new MissingChunk()
       yield chunk.bytes
     }
   }

@@ -11,7 +11,6 @@ import {
 } from '@nestjs/common'
 import {
   type Removal,
-  idSchema,
   joinRequestSchema,
   newDeviceSchema,
 } from '@tornleaf/schemas'
@@ -19,6 +18,8 @@ import { parseOrRefuse } from '../http/refusal'
 import { CallingDevice, OpenToUnpaired } from './device.guard'
 import { type Caller, DevicesService } from './devices.service'
 import { PairingService } from './pairing.service'
+
+const devicePathSchema = newDeviceSchema.pick({ deviceId: true })
 
 @Controller()
 export class PairingController {
@@ -53,12 +54,13 @@ export class PairingController {
     return { devices: await this.devices.list(spaceId) }
   }
 
-  @Delete('devices/:id')
+  @Delete('devices/:deviceId')
   async removeDevice(
     @CallingDevice() { spaceId }: Caller,
-    @Param('id') id: string,
+    @Param() params: unknown,
   ): Promise<Removal> {
-    await this.devices.remove(spaceId, parseOrRefuse(idSchema, id))
+    const { deviceId } = parseOrRefuse(devicePathSchema, params)
+    await this.devices.remove(spaceId, deviceId)
     return { removed: true }
   }
 
