@@ -40,7 +40,7 @@ export function withTimeLimit<T>(
         resolve(await request(controller.signal, allow))
       } catch (error) {
         reject(
-          isDiskFull(error)
+          error instanceof Error && isDiskFull(error)
             ? error
             : new SyncUnreachable('noConnection', error),
         )
