@@ -6,3 +6,13 @@ export function formatNumber(number: number): string {
 export function countOf(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`
 }
+
+const BYTE_UNITS = ['KB', 'MB', 'GB']
+
+/** "640 KB" or "6.2 MB", in steps of 1,024 like the limit on a picture. */
+export function formatBytes(bytes: number): string {
+  const power = bytes >= 1000 * 1024 ** 2 ? 3 : bytes >= 1000 * 1024 ? 2 : 1
+  const amount = bytes / 1024 ** power
+  const rounded = power === 1 ? Math.ceil(amount) : Math.round(amount * 10) / 10
+  return `${formatNumber(rounded)} ${BYTE_UNITS[power - 1]}`
+}

@@ -5,11 +5,13 @@ import {
   configureStore,
 } from '@reduxjs/toolkit'
 import { STORED, type StoreContext, api } from './api'
+import { batchSlice } from './batch'
 import { browsingSlice } from './deck'
 import { thumbnailRepairsSlice } from './pictures'
 import { searchSlice } from './search'
 
 const reducer = combineSlices(
+  batchSlice,
   browsingSlice,
   searchSlice,
   thumbnailRepairsSlice,

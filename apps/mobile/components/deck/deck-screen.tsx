@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search'
 import Settings from 'lucide-react-native/icons/settings'
 import { useState } from 'react'
 import { View } from 'react-native'
+import { BatchSummary } from '@/components/card-form/batch-summary'
 import { Button } from '@/components/ui/button'
 import { RadioChips } from '@/components/ui/chip'
 import { EmptyState } from '@/components/ui/empty-state'
@@ -11,6 +12,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Page, ScrollBody } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { useOpenCard } from '@/hooks/use-browsing'
+import { useReturnToInterruptedForm } from '@/hooks/use-card-draft'
 import { useCardResults } from '@/hooks/use-card-results'
 import { type CardFilter, WHOLE_DECK } from '@/lib/card-filter'
 import { countOf, formatNumber } from '@/lib/wording'
@@ -29,6 +31,7 @@ const FILTERS: Record<Shown, CardFilter> = {
 export function DeckScreen() {
   const router = useRouter()
   const { total } = useCardResults(WHOLE_DECK)
+  useReturnToInterruptedForm()
   return (
     <Page>
       <View className="flex-row items-center gap-3 px-4 pb-3 pt-5">
@@ -55,6 +58,7 @@ export function DeckScreen() {
       </View>
       {total === 0 ? (
         <ScrollBody>
+          <BatchSummary />
           <EmptyDeck />
         </ScrollBody>
       ) : (
@@ -77,6 +81,7 @@ function DeckGrid() {
       onPressCard={openCard}
       header={
         <View className="pb-3.5 pt-1">
+          <BatchSummary className="mb-3" />
           <RadioChips
             label="Show"
             hideLabel

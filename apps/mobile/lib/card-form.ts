@@ -1,0 +1,95 @@
+import {
+  type Payload,
+  SUITS,
+  type Suit,
+  nameText,
+  statementText,
+  typed,
+} from '@tornleaf/schemas'
+import { pickBy } from 'es-toolkit/object'
+import { z } from 'zod'
+import { type DateContext, typedPeriod } from './date-input'
+import { formatPeriod } from './date-wording'
+import type { Locale } from './services'
+
+type Details = Omit<Payload<'card'>, 'createdAt' | 'deleted'>
+
+export interface CardFormValues {
+  name: string
+  /** As typed. */
+  dateMade: string
+  suit: Suit
+  statement: string
+}
+
+export function blankCard(today: string): Details {
+  return {
+    name: '',
+    dateMade: today,
+    datePrecision: 'day',
+    suit: 'Unknown',
+    statement: '',
+  }
+}
+
+export function formValuesOf(
+  { name, dateMade, datePrecision, suit, statement }: Details,
+  locale: Locale,
+): CardFormValues {
+  const date = formatPeriod(
+    { firstDay: dateMade, precision: datePrecision },
+    locale,
+  )
+  return { name, dateMade: date, suit, statement }
+}
+
+/** Cards that go in together were often made together, so only the date carries over. */
+export function valuesForNextCard({
+  dateMade,
+}: CardFormValues): CardFormValues {
+  return { name: '', dateMade, suit: 'Unknown', statement: '' }
+}
+
+/** Reads a form that was opened on `opened`. */
+export function cardFormSchema(opened: Details, dates: DateContext) {
+  // A date that was left alone stands, though a device in another time zone may have set it to our tomorrow.
+  const openedDate = formValuesOf(opened, dates.locale).dateMade
+  const openedPeriod = {
+    firstDay: opened.dateMade,
+    precision: opened.datePrecision,
+  }
+  return z
+    .object({
+      name: typed(nameText),
+      dateMade: z
+        .string()
+        .transform((text) => (text === openedDate ? undefined : text))
+        .pipe(typedPeriod(dates).default(openedPeriod)),
+      suit: z.enum(SUITS),
+      statement: typed(statementText),
+    })
+    .transform(({ dateMade, ...rest }): Details => ({
+      ...rest,
+      dateMade: dateMade.firstDay,
+      datePrecision: dateMade.precision,
+    }))
+}
+
+export function changedFields<Fields extends object>(
+  before: Fields,
+  after: Fields,
+) {
+  return pickBy(after, (value, key) => value !== before[key as keyof Fields])
+}
+
+/** A date and its precision go together, or a synced edit could leave half of each. */
+export function changedDetails(
+  before: Details,
+  after: Details,
+): Partial<Details> {
+  const changes = changedFields(before, after)
+  const { dateMade, datePrecision } = after
+  return changes.dateMade || changes.datePrecision
+    ? { ...changes, dateMade, datePrecision }
+    : changes
+}

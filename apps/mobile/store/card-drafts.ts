@@ -1,0 +1,99 @@
+import { SUITS } from '@tornleaf/schemas'
+import { noop } from 'es-toolkit/function'
+import { z } from 'zod'
+import { type DraftSlot, keepDraft, readDraft } from '@/data/drafts'
+import type { CardFormValues } from '@/lib/card-form'
+import type { PickedFile } from '@/lib/services'
+import type { AppThunk } from '.'
+
+/** The card being edited, or null for Add Card. */
+export type FormId = string | null
+
+/** What a form held when the system ended the app. */
+export interface CardDraft {
+  /** Only the fields that were changed. */
+  typed: Partial<CardFormValues>
+  files: PickedFile[]
+}
+
+interface OpenPicker {
+  formId: FormId
+  /** The form's pictures. The pick replaces the first. */
+  held: PickedFile[]
+}
+
+const typedSchema = z
+  .object({
+    name: z.string(),
+    dateMade: z.string(),
+    suit: z.enum(SUITS),
+    statement: z.string(),
+  })
+  .partial()
+
+function typedIn(formId: FormId): DraftSlot<CardDraft['typed']> {
+  return { key: `card-form/${formId ?? 'new'}`, schema: typedSchema }
+}
+
+const OPEN_PICKER: DraftSlot<OpenPicker> = {
+  key: 'card-form/picker',
+  schema: z.object({
+    formId: z.string().nullable(),
+    held: z.array(
+      z.object({
+        area: z.literal('picked'),
+        uri: z.string(),
+        name: z.string(),
+      }),
+    ),
+  }),
+}
+
+// A draft is a safety net. When it fails, as on a full disk, the form must still work.
+function keep<T>(slot: DraftSlot<T>, value: T | null): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { storage }) =>
+    keepDraft(storage, slot, value).catch(noop)
+}
+
+function read<T>(slot: DraftSlot<T>): AppThunk<Promise<T | null>> {
+  return (_dispatch, _getState, { storage }) =>
+    storage.read((db) => readDraft(db, slot)).catch(() => null)
+}
+
+export const keepTyped = (formId: FormId, typed: CardDraft['typed']) =>
+  keep(typedIn(formId), typed)
+
+export const findOpenPicker = () => read(OPEN_PICKER)
+
+export function discardCardDraft(formId: FormId): AppThunk<Promise<unknown>> {
+  return (dispatch) =>
+    Promise.all([
+      dispatch(keep(typedIn(formId), null)),
+      dispatch(keep(OPEN_PICKER, null)),
+    ])
+}
+
+/** Android may end the app behind a picker, so the next start is told which form it was for. */
+export function pickFor(
+  form: OpenPicker,
+  pick: () => Promise<PickedFile[]>,
+): AppThunk<Promise<PickedFile[]>> {
+  return async (dispatch) => {
+    await dispatch(keep(OPEN_PICKER, form))
+    return pick().finally(() => void dispatch(keep(OPEN_PICKER, null)))
+  }
+}
+
+export function openCardDraft(formId: FormId): AppThunk<Promise<CardDraft>> {
+  return async (dispatch, _getState, { services }) => {
+    const typed = (await dispatch(read(typedIn(formId)))) ?? {}
+    const picker = await dispatch(findOpenPicker())
+    if (picker?.formId !== formId) return { typed, files: [] }
+
+    await dispatch(keep(OPEN_PICKER, null))
+    const picked = await services.picker.interruptedPick().catch(() => [])
+    const files =
+      picked.length > 0 ? [...picked, ...picker.held.slice(1)] : picker.held
+    return { typed, files }
+  }
+}
