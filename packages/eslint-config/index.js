@@ -74,7 +74,7 @@ export function workspaceConfig(root) {
       },
     },
     {
-      files: ['apps/api/**', 'dev/scripts/**', ...TESTS],
+      files: ['apps/api/**', 'dev/serve/**', ...TESTS],
       // These guard Metro's inlining of settings, which Node does not need.
       rules: {
         'expo/no-env-var-destructuring': 'off',

@@ -29,16 +29,19 @@ export const api = createApi({
   endpoints: () => ({}),
 })
 
+// NoInfer, or the builder would make the argument `unknown` where a function takes none.
+interface Endpoint<Result, Arg> {
+  query: (arg: Arg) => Job
+  transformResponse: (result: unknown) => Result
+}
+
 /** An endpoint that takes its argument and result types from the function it runs. */
 export function running<Result, Arg = void>(
   work: (context: StoreContext, arg: Arg) => Promise<Result>,
-) {
+): Endpoint<Result, NoInfer<Arg>> {
   return {
-    query:
-      (arg: Arg): Job =>
-      (context) =>
-        work(context, arg),
-    transformResponse: (result: unknown) => result as Result,
+    query: (arg) => (context) => work(context, arg),
+    transformResponse: (result) => result as Result,
   }
 }
 
