@@ -6,6 +6,7 @@ import {
 } from 'expo-router'
 import { FailurePage } from '@/components/app/failure-page'
 import { usePalette } from '@/hooks/use-palette'
+import { usePurge } from '@/hooks/use-purge'
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   return (
@@ -19,6 +20,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 
 export default function RootLayout() {
   const { background } = usePalette()
+  usePurge()
   return (
     // The navigator's own ground is grey, and would flash between screens.
     <ThemeProvider

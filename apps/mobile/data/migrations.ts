@@ -28,7 +28,8 @@ CREATE INDEX card_images_waiting ON card_images (id) WHERE waiting = 1;
 
 CREATE TABLE originals (
   sha256 TEXT PRIMARY KEY, original_path TEXT NOT NULL UNIQUE, thumb_path TEXT UNIQUE,
-  byte_size INTEGER NOT NULL, damaged INTEGER NOT NULL, upload_state TEXT NOT NULL
+  thumb_byte_size INTEGER, byte_size INTEGER NOT NULL, damaged INTEGER NOT NULL,
+  upload_state TEXT NOT NULL
 ) STRICT;
 CREATE INDEX originals_by_upload_state ON originals (upload_state);
 

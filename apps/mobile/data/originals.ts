@@ -97,6 +97,7 @@ async function placeAndCommit(
       uploadState,
       originalPath: original.path,
       thumbPath: thumbnail?.path,
+      thumbByteSize: thumbnail?.byteSize,
       damaged: false,
     }
     await tx.db

@@ -57,6 +57,7 @@ export const originals = sqliteTable('originals', {
   sha256: text().notNull(),
   originalPath: text().notNull(),
   thumbPath: text(),
+  thumbByteSize: integer(),
   byteSize: integer().notNull(),
   /** The file was found missing or changed. */
   damaged: flag(),

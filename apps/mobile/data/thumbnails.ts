@@ -12,6 +12,7 @@ const THUMBNAIL_LONG_EDGE = 400
 export interface NewThumbnail {
   incoming: AppFile
   path: string
+  byteSize: number | null
 }
 
 /** Null when this device cannot scale the picture. Its tile is then drawn from the original. */
@@ -29,7 +30,11 @@ export async function makeThumbnail(
       encoding,
       mayBeAnimated: FORMAT_TRAITS[picture.format].mayBeAnimated,
     })
-    return { incoming, path: `thumbnails/${picture.sha256}.${encoding}` }
+    return {
+      incoming,
+      path: `thumbnails/${picture.sha256}.${encoding}`,
+      byteSize: await storage.files.size(incoming),
+    }
   } catch {
     await discardTemporary(storage.files, incoming)
     return null
@@ -67,7 +72,7 @@ export function rebuildThumbnail(
     await storage.write(({ db }) =>
       db
         .update(originals)
-        .set({ thumbPath: thumbnail.path })
+        .set({ thumbPath: thumbnail.path, thumbByteSize: thumbnail.byteSize })
         .where(eq(originals.sha256, sha256)),
     )
     return true
