@@ -1,4 +1,5 @@
 import type { LongJobState } from '@/hooks/use-long-job'
+import { formatNumber } from '@/lib/wording'
 import { Button } from './button'
 import { Notice } from './notice'
 import { Panel } from './panel'
@@ -28,7 +29,7 @@ export function JobProgress({
   const { done, total } = state.progress ?? { done: 0, total: 0 }
   const label =
     total > 0
-      ? `${doing}: ${done.toLocaleString('en-US')} of ${total.toLocaleString('en-US')}`
+      ? `${doing}: ${formatNumber(done)} of ${formatNumber(total)}`
       : `${doing}…`
   return (
     <Panel>

@@ -1,0 +1,1 @@
+export { CheckImagesScreen as default } from '@/components/settings/check-images-screen'
