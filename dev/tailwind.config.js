@@ -1,0 +1,1 @@
+module.exports = require('@tornleaf/mobile/tailwind.config')
