@@ -35,6 +35,15 @@ export const files: Files = {
     )
   },
 
+  async readBase64(file) {
+    const reader = new FileReader()
+    reader.readAsDataURL(await readBlob(file))
+    await new Promise((resolve) => (reader.onloadend = resolve))
+    if (typeof reader.result !== 'string')
+      throw new Error('The file could not be read', { cause: reader.error })
+    return reader.result.slice(reader.result.indexOf(',') + 1)
+  },
+
   async openReader(file) {
     const blob = await readBlob(file)
     return {

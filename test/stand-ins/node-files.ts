@@ -30,6 +30,7 @@ export function createNodeFiles(root: string) {
       await fs.unlink(pathOf(from))
     },
     remove: (file) => fs.rm(pathOf(file), { recursive: true, force: true }),
+    readBase64: (file) => fs.readFile(pathOf(file), 'base64'),
     async openReader(file) {
       const handle = await fs.open(pathOf(file))
       const { size } = await handle.stat()

@@ -40,6 +40,8 @@ export const files: Files = {
     }
   },
 
+  readBase64: async (file) => fileAt(file).base64(),
+
   async openReader(file) {
     const source = fileAt(file)
     const handle = source.open(FileMode.ReadOnly)

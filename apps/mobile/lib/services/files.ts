@@ -38,6 +38,8 @@ export interface Files {
   move: (from: AppFile, to: AppFile) => Promise<void>
   /** Removes a file or a whole folder. A missing one is no error. */
   remove: (file: AppFile) => Promise<void>
+  /** The whole file, encoded by the system, which is far quicker at it than Hermes. */
+  readBase64: (file: AnyFile) => Promise<string>
   openReader: (file: AnyFile) => Promise<ByteReader>
   openWriter: (file: AppFile) => Promise<ByteWriter>
   freeBytes: () => Promise<number>
