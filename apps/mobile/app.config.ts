@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config'
 import { PALETTES } from './lib/theme'
 
 const APP_ID = 'app.tornleaf'
+const SPLASH = './assets/splash.png'
 
 const photosPermission =
   'Tornleaf copies the photos that you choose into your deck, at full quality.'
@@ -20,6 +21,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -27,6 +29,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: PALETTES.light.primary,
+    },
     allowBackup: false,
     // Expo's template and expo-media-library declare these, and the app uses none.
     blockedPermissions: [
@@ -41,8 +48,10 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       {
+        image: SPLASH,
+        imageWidth: 180,
         backgroundColor: PALETTES.light.background,
-        dark: { backgroundColor: PALETTES.dark.background },
+        dark: { image: SPLASH, backgroundColor: PALETTES.dark.background },
       },
     ],
     [
