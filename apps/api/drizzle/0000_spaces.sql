@@ -10,10 +10,11 @@ CREATE TABLE "devices" (
 --> statement-breakpoint
 CREATE TABLE "image_chunks" (
 	"space_id" uuid NOT NULL,
+	"sha256" text NOT NULL,
 	"image_id" uuid NOT NULL,
 	"position" integer NOT NULL,
 	"bytes" "bytea" NOT NULL,
-	CONSTRAINT "image_chunks_space_id_image_id_position_pk" PRIMARY KEY("space_id","image_id","position")
+	CONSTRAINT "image_chunks_space_id_sha256_image_id_position_pk" PRIMARY KEY("space_id","sha256","image_id","position")
 );
 --> statement-breakpoint
 CREATE TABLE "images" (
@@ -23,7 +24,7 @@ CREATE TABLE "images" (
 	"byte_size" integer NOT NULL,
 	"verified" boolean DEFAULT false NOT NULL,
 	"started_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "images_space_id_id_pk" PRIMARY KEY("space_id","id")
+	CONSTRAINT "images_space_id_sha256_id_pk" PRIMARY KEY("space_id","sha256","id")
 );
 --> statement-breakpoint
 CREATE TABLE "pairing_codes" (
@@ -63,9 +64,8 @@ CREATE TABLE "spaces" (
 );
 --> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_space_id_spaces_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "image_chunks" ADD CONSTRAINT "image_chunks_image_fk" FOREIGN KEY ("space_id","image_id") REFERENCES "public"."images"("space_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "image_chunks" ADD CONSTRAINT "image_chunks_image_fk" FOREIGN KEY ("space_id","sha256","image_id") REFERENCES "public"."images"("space_id","sha256","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_space_id_spaces_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pairing_codes" ADD CONSTRAINT "pairing_codes_device_fk" FOREIGN KEY ("space_id","device_id") REFERENCES "public"."devices"("space_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_space_id_spaces_id_fk" FOREIGN KEY ("space_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE UNIQUE INDEX "images_by_sha256" ON "images" USING btree ("space_id","sha256") WHERE "images"."verified";--> statement-breakpoint
 CREATE INDEX "records_by_change" ON "records" USING btree ("space_id","changed_at");

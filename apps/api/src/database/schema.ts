@@ -1,5 +1,4 @@
 import type { Entity } from '@tornleaf/schemas'
-import { sql } from 'drizzle-orm'
 import {
   bigint,
   boolean,
@@ -11,7 +10,6 @@ import {
   primaryKey,
   text,
   timestamp,
-  uniqueIndex,
   uuid,
   varchar,
 } from 'drizzle-orm/pg-core'
@@ -103,28 +101,26 @@ export const images = pgTable(
     verified: boolean('verified').notNull().default(false),
     startedAt: moment('started_at'),
   },
-  (table) => [
-    primaryKey({ columns: [table.spaceId, table.id] }),
-    uniqueIndex('images_by_sha256')
-      .on(table.spaceId, table.sha256)
-      .where(sql`${table.verified}`),
-  ],
+  (table) => [primaryKey({ columns: [table.spaceId, table.sha256, table.id] })],
 )
 
 export const imageChunks = pgTable(
   'image_chunks',
   {
     spaceId: uuid('space_id').notNull(),
+    sha256: text('sha256').notNull(),
     imageId: uuid('image_id').notNull(),
     position: integer('position').notNull(),
     bytes: bytea('bytes').notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.spaceId, table.imageId, table.position] }),
+    primaryKey({
+      columns: [table.spaceId, table.sha256, table.imageId, table.position],
+    }),
     foreignKey({
       name: 'image_chunks_image_fk',
-      columns: [table.spaceId, table.imageId],
-      foreignColumns: [images.spaceId, images.id],
+      columns: [table.spaceId, table.sha256, table.imageId],
+      foreignColumns: [images.spaceId, images.sha256, images.id],
     }).onDelete('cascade'),
   ],
 )

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import { Database } from '../database/database'
 import { imageChunks, images } from '../database/schema'
 import { Refusal } from '../http/refusal'
@@ -14,7 +14,7 @@ export function isHeldImage(spaceId: string, sha256: string) {
   return and(
     eq(images.spaceId, spaceId),
     eq(images.sha256, sha256),
-    sql`${images.verified}`,
+    eq(images.verified, true),
   )
 }
 
@@ -34,7 +34,7 @@ export class ImagesService {
   }
 
   /** One short query for each chunk, so a slow reader holds no connection. */
-  async *read({ spaceId, id, byteSize }: Image) {
+  async *read({ spaceId, sha256, id, byteSize }: Image) {
     for (let position = 0; position * CHUNK_BYTES < byteSize; position++) {
       const [chunk] = await this.database.queries
         .select({ bytes: imageChunks.bytes })
@@ -42,6 +42,7 @@ export class ImagesService {
         .where(
           and(
             eq(imageChunks.spaceId, spaceId),
+            eq(imageChunks.sha256, sha256),
             eq(imageChunks.imageId, id),
             eq(imageChunks.position, position),
           ),

@@ -9,9 +9,10 @@ import { SETTINGS, type Settings } from '../settings'
 import { inChunks } from './chunks'
 import { type Image, isHeldImage } from './images.service'
 
-function isUnverified({ spaceId, id }: Image) {
+function isUnverified({ spaceId, sha256, id }: Image) {
   return and(
     eq(images.spaceId, spaceId),
+    eq(images.sha256, sha256),
     eq(images.id, id),
     not(images.verified),
   )
@@ -43,7 +44,7 @@ export class UploadsService implements OnApplicationShutdown {
   }
 
   private async receive(image: Image, body: AsyncIterable<Buffer>) {
-    const { spaceId, id: imageId } = image
+    const { spaceId, sha256, id: imageId } = image
     const isNew = await this.reserve(image)
     let kept = false
     try {
@@ -54,9 +55,9 @@ export class UploadsService implements OnApplicationShutdown {
         if (!isNew) continue
         await this.database.queries
           .insert(imageChunks)
-          .values({ spaceId, imageId, position: position++, bytes })
+          .values({ spaceId, sha256, imageId, position: position++, bytes })
       }
-      if (hash.digest('hex') !== image.sha256) throw new Refusal('wrongHash')
+      if (hash.digest('hex') !== sha256) throw new Refusal('wrongHash')
       kept = isNew && (await this.keep(image))
     } finally {
       if (isNew && !kept) await this.discard(image)

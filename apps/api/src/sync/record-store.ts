@@ -27,17 +27,17 @@ export async function findHeld(
   spaceId: string,
   wanted: readonly { entity: Entity; id: string }[],
 ): Promise<Map<string, HeldRecord>> {
-  // The limit forces a look-up by key. Left free, the planner takes a space that
-  // is new since its last statistics for an empty one, and scans it on each push.
+  // Asks for the first row from each key on, which only the primary key can give.
+  // With plain equality, a space that is new to the planner is scanned for each record.
   const { rows } = await tx.execute<{ body: string; byte_size: number }>(sql`
     select held.body, held.byte_size
     from unnest(${arrayOf(wanted, 'id')}::uuid[], ${arrayOf(wanted, 'entity')}::text[])
       as wanted (id, entity)
-    cross join lateral (
+    join lateral (
       select * from ${records}
-      where space_id = ${spaceId} and id = wanted.id and entity = wanted.entity
-      limit 1
-    ) as held`)
+      where space_id = ${spaceId} and (id, entity) >= (wanted.id, wanted.entity)
+      order by id, entity limit 1
+    ) as held using (id, entity)`)
   return new Map(
     rows.map((row) => {
       const record = readStored(row.body)

@@ -60,6 +60,8 @@ export class SweepService implements OnApplicationBootstrap, OnModuleDestroy {
 
   private async sweepEverySpace() {
     await this.pairing.forgetExpired()
+    // The joins below are slow on a space that the planner's statistics lack.
+    await this.database.queries.execute(sql`analyze (skip_locked) ${records}`)
     for (const { id } of await this.database.queries.select().from(spaces)) {
       if (this.stopping) return
       await this.sweepSpace(id).catch((error) => this.report(error))
