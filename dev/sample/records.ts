@@ -103,15 +103,13 @@ export function sampleFreeNotes(
   maker: Maker,
   cards: SampleCard[],
 ): FullRecord[] {
-  return cards
-    .slice(0, 3)
-    .map(({ id }) =>
-      note(maker, maker.now - millisecondsInDay, {
-        cardId: id,
-        source: 'free',
-        readingId: null,
-      }),
-    )
+  return cards.slice(0, 3).map(({ id }) =>
+    note(maker, maker.now - millisecondsInDay, {
+      cardId: id,
+      source: 'free',
+      readingId: null,
+    }),
+  )
 }
 
 function oneCardReading(

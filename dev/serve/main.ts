@@ -1,3 +1,4 @@
+import './end-with-parent.js'
 import { parseArgs } from 'node:util'
 import { addressesFor } from './addresses'
 import { runCommand } from './command'
@@ -5,7 +6,7 @@ import { startApp } from './start-app'
 
 const DEFAULT_PORT = 8080
 
-// Node skips its exit handlers, which end the children, when a signal ends it.
+// Playwright's own handlers would close its browser and leave the rest running.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => process.exit())
 }

@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process'
+import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { setTimeout as delay } from 'node:timers/promises'
 import type { Stop } from './listen'
@@ -12,18 +12,15 @@ export interface Script {
   env?: Record<string, string>
 }
 
-const children = new Set<ChildProcess>()
-process.on('exit', () => children.forEach((child) => child.kill()))
+// A script's own forks inherit this, Tailwind's watcher among them.
+const END_WITH_PARENT = ['--require', require.resolve('./end-with-parent.js')]
 
 function start({ args, cwd, env }: Script) {
-  const child = spawn(process.execPath, args, {
+  return spawn(process.execPath, [...END_WITH_PARENT, ...args], {
     cwd,
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   })
-  children.add(child)
-  child.on('exit', () => children.delete(child))
-  return child
 }
 
 /** Runs a script to its end. Its output is shown only if it fails. */
@@ -55,7 +52,8 @@ export async function startServerScript(
   child.stderr.pipe(process.stderr)
 
   while (!(await answers(readyUrl))) {
-    if (!children.has(child)) throw new Error(`${script.title} did not start.`)
+    if ((child.exitCode ?? child.signalCode) !== null)
+      throw new Error(`${script.title} did not start.`)
     await delay(200)
   }
   child.on('exit', () => {
