@@ -7,12 +7,14 @@ import {
 import { STORED, type StoreContext, api } from './api'
 import { batchSlice } from './batch'
 import { browsingSlice } from './deck'
+import { draftsSlice } from './drafts'
 import { thumbnailRepairsSlice } from './pictures'
 import { searchSlice } from './search'
 
 const reducer = combineSlices(
   batchSlice,
   browsingSlice,
+  draftsSlice,
   searchSlice,
   thumbnailRepairsSlice,
   api,
