@@ -1,7 +1,8 @@
-import { useCallback, useEffect, useMemo, useState } from 'react'
+import { useMemo } from 'react'
 import type { Card } from '@/data/card-reads'
 import type { CardFilter } from '@/lib/card-filter'
 import { useCardPagesInfiniteQuery } from '@/store/deck'
+import { useLoadMore } from './use-load-more'
 
 export interface CardResults {
   /** Those read so far. The last filter's cards stay until the next one's arrive. */
@@ -15,21 +16,14 @@ export interface CardResults {
 
 /** The cards that match a filter, a page at a time, for a CardGrid. */
 export function useCardResults(filter: CardFilter): CardResults {
-  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } =
-    useCardPagesInfiniteQuery(filter)
+  const query = useCardPagesInfiniteQuery(filter)
+  const { data, error, refetch } = query
   const cards = useMemo(
     () => data?.pages.flatMap((page) => page.cards) ?? [],
     [data],
   )
   const total = data?.pages[0]?.total
-
-  // The wish is kept, because a request made while the pages are read again is dropped.
-  const [exhausted, setExhausted] = useState<Card[]>()
-  const loadMore = useCallback(() => setExhausted(cards), [cards])
-  const needsMore = exhausted === cards && hasNextPage && !isFetching && !error
-  useEffect(() => {
-    if (needsMore) void fetchNextPage()
-  }, [needsMore, exhausted, fetchNextPage])
+  const loadMore = useLoadMore(cards, query)
 
   return useMemo(
     () => ({ cards, total, error, loadMore, retry: refetch }),
