@@ -1,7 +1,7 @@
 import type { Payload } from '@tornleaf/schemas'
 import { UserError } from '@/lib/errors'
 import type { AppFile } from '@/lib/services'
-import type { Transaction } from './database'
+import type { Db, Transaction } from './database'
 import {
   markForSweep,
   releaseReplacedOriginals,
@@ -22,6 +22,26 @@ export class PictureMismatchError extends UserError {
       'The copy of this picture did not match the original, so it was not kept. Please try again.',
     )
   }
+}
+
+const originalPathOf = ({ sha256, format }: PictureFacts) =>
+  `originals/${sha256}.${format}`
+
+/** For a picture that should have come and did not, so that it shows as missing and not as syncing. */
+export async function recordAsMissing(
+  db: Db,
+  picture: PictureFacts,
+): Promise<void> {
+  await db
+    .insert(originals)
+    .values({
+      sha256: picture.sha256,
+      byteSize: picture.byteSize,
+      originalPath: originalPathOf(picture),
+      damaged: true,
+      uploadState: 'pending',
+    })
+    .onConflictDoNothing()
 }
 
 interface Arrival {
@@ -74,8 +94,8 @@ async function placeAndCommit(
   incoming: AppFile,
   thumbnail: NewThumbnail | null,
 ): Promise<void> {
-  const { sha256, format, byteSize } = picture
-  const original = storedFile(`originals/${sha256}.${format}`)
+  const { sha256, byteSize } = picture
+  const original = storedFile(originalPathOf(picture))
   const thumbPaths = thumbnail ? [thumbnail.path] : []
   const paths = [original.path, ...thumbPaths]
   const condition = await conditionOf(storage, original, picture)

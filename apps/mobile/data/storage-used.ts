@@ -1,4 +1,4 @@
-import { count, sql } from 'drizzle-orm'
+import { count, eq, sql } from 'drizzle-orm'
 import type { Storage } from './storage'
 import { originals } from './tables'
 
@@ -20,7 +20,8 @@ export async function measureStorageUsed(
         thumbnailBytes: sql<number>`total(${originals.thumbByteSize})`,
         databaseBytes: sql<number>`(select page_count * page_size from pragma_page_count, pragma_page_size)`,
       })
-      .from(originals),
+      .from(originals)
+      .where(eq(originals.damaged, false)),
   )
   // An aggregate always gives one row.
   return used as StorageUsed

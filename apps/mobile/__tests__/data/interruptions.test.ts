@@ -11,55 +11,9 @@ import {
 } from '../../../../test/stand-ins/test-deck'
 import { addCard, editCard } from '@/data/card-writes'
 import { openStorage } from '@/data/storage'
+import { interruptible } from './interruptible'
 
 afterEach(removeTestDecks)
-
-const forever = () => new Promise(() => {})
-
-/** Services whose nth step, once armed, fails or stops the app dead. */
-function interruptible(real, how) {
-  let stepsLeft = Infinity
-  let connection
-  let reportStop
-  const state = {
-    hit: false,
-    stopped: new Promise((resolve) => (reportStop = resolve)),
-  }
-  const underWay = []
-  const step =
-    (call) =>
-    async (...args) => {
-      if (stepsLeft-- === 0) {
-        state.hit = true
-        if (how === 'fails') throw new Error('ENOSPC: no space left on device')
-        reportStop()
-      }
-      if (state.hit && how === 'stops dead') return forever()
-      const result = call(...args)
-      underWay.push(result)
-      return result
-    }
-  const each = (service, names) => ({
-    ...service,
-    ...Object.fromEntries(names.map((name) => [name, step(service[name])])),
-  })
-  return {
-    state,
-    arm: (nth) => (stepsLeft = nth),
-    async endProcess() {
-      await Promise.allSettled(underWay)
-      await connection.close()
-    },
-    services: {
-      ...real,
-      files: each(real.files, ['size', 'copy', 'move', 'remove', 'openReader']),
-      pictures: each(real.pictures, ['writeScaledCopy']),
-      crypto: each(real.crypto, ['sha256']),
-      openSqlite: async () =>
-        each((connection = await real.openSqlite()), ['query', 'exec']),
-    },
-  }
-}
 
 const JOBS = {
   adding: {
