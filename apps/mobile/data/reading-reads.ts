@@ -5,7 +5,7 @@ import { orderBy } from 'es-toolkit/array'
 import type { Db } from './database'
 import { type Note, selectNotes } from './notes'
 import { type ReadingCard, lookUpCards } from './reading-cards'
-import { containsEveryWord, isLive } from './sql'
+import { NO_LIMIT, containsEveryWord, isLive } from './sql'
 import type { Storage } from './storage'
 import { draws, notes, readings } from './tables'
 
@@ -121,6 +121,22 @@ export function findReadings(
     )
     return rows.map((row) => ({ ...row, cards: row.cardIds.map(cardOf) }))
   })
+}
+
+/** A snapshot of all saved readings, newest first. */
+export async function findReadingIds(storage: Storage): Promise<string[]> {
+  const rows = await storage.read((db) =>
+    selectBothKinds(db, () => undefined, NO_LIMIT),
+  )
+  return rows.map(({ id }) => id)
+}
+
+export function countReadings(storage: Storage): Promise<number> {
+  return storage.read(
+    async (db) =>
+      (await db.$count(readings, isLive(readings))) +
+      (await db.$count(draws, isLive(draws))),
+  )
 }
 
 /** Null when the reading is deleted or unknown. */

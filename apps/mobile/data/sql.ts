@@ -36,3 +36,6 @@ export function containsEveryWord(
   }
   return and(...tests)
 }
+
+/** A limit that no deck reaches, and that every driver binds as an integer. */
+export const NO_LIMIT = 2 ** 31 - 1

@@ -1,8 +1,3 @@
-import { Fraunces_400Regular_Italic } from '@expo-google-fonts/fraunces/400Regular_Italic'
-import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold'
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
@@ -11,15 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { usePalette } from '@/hooks/use-palette'
-import { FONTS } from '@/lib/theme'
-
-const FONT_FILES = {
-  [FONTS.sans]: Inter_400Regular,
-  [FONTS['sans-medium']]: Inter_500Medium,
-  [FONTS['sans-semibold']]: Inter_600SemiBold,
-  [FONTS.serif]: Fraunces_600SemiBold,
-  [FONTS['serif-italic']]: Fraunces_400Regular_Italic,
-}
+import { FONT_FILES } from '@/lib/font-files'
 
 void SplashScreen.preventAutoHideAsync()
 
