@@ -45,6 +45,12 @@
         width: 100%;
         padding: 10px 0;
       }
+
+      /* A phone keeps a covered screen laid out. Without its size, a list would lose its place and draw every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
