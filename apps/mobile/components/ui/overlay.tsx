@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Platform } from 'react-native'
+import { Platform, Pressable } from 'react-native'
 import Modal from 'react-native-modal'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
@@ -30,7 +30,15 @@ export function Overlay({
     <Modal
       aria-label={label}
       isVisible={visible}
-      onBackdropPress={onClose}
+      // The library's own backdrop is a nameless stop for keyboards and screen readers.
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          className="flex-1 bg-black"
+        />
+      }
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
       {...{ [closedEvent]: () => onClosed?.() }}
