@@ -10,6 +10,7 @@ import {
   sql,
 } from 'drizzle-orm'
 import type { CardFilter, CardSort } from '@/lib/card-filter'
+import { isReversed } from '@/lib/date-range'
 import { fold } from '@/lib/fold'
 import { type Card, selectCards } from './card-reads'
 import { containsEveryWord, isLive } from './sql'
@@ -48,6 +49,8 @@ function matches(
 ): SQL | undefined {
   return and(
     isLive(cards),
+    // Or a card dated by its year would overlap both ends of a range that holds no day.
+    isReversed({ from, to }) ? sql`0` : undefined,
     suits.length > 0 ? inArray(suit, suits) : undefined,
     // A card dated by month or year matches any range that overlaps that period.
     from === null ? undefined : gte(cards.dateMadeEnd, from),

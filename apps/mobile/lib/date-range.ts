@@ -16,8 +16,9 @@ export const EMPTY_RANGE: TypedRange = {
   to: null,
 }
 
-export const REVERSED_RANGE =
-  'The first date is after the second. Swap them, or clear one.'
+export type RangeEnd = 'fromText' | 'toText'
+
+const REVERSED_RANGE = 'The first date is after the second. Swap them.'
 
 export function isReversed({
   from,
@@ -26,10 +27,24 @@ export function isReversed({
   return from !== null && to !== null && from > to
 }
 
+/** The end being typed in is not wrong until it is left. */
+export function problemOfRange(
+  range: TypedRange,
+  typingIn: RangeEnd | null,
+  context: DateContext,
+): string | null {
+  for (const end of ['fromText', 'toText'] as const) {
+    if (end === typingIn || range[end].trim() === '') continue
+    const { problem } = readDate(range[end], context, { allowFuture: true })
+    if (problem) return problem
+  }
+  return isReversed(range) ? REVERSED_RANGE : null
+}
+
 /** An end that is half typed keeps its last day, so that results hold still. */
 export function retypeRange(
   range: TypedRange,
-  typed: Partial<Pick<TypedRange, 'fromText' | 'toText'>>,
+  typed: Partial<Pick<TypedRange, RangeEnd>>,
   context: DateContext,
 ): TypedRange {
   function endOf(

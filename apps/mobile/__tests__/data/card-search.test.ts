@@ -172,6 +172,7 @@ it('pages through just what a plain filter finds, in the order asked for', async
                   .split(' ')
                   .every((part) => fold(each.name).includes(part)) &&
                 (suits.length === 0 || suits.includes(each.suit)) &&
+                (!from || !to || notBefore(to, from)) &&
                 (!from || notBefore(each.made, from)) &&
                 (!to || notBefore(to, each.made)),
             )

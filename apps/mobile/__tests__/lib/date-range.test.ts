@@ -1,4 +1,9 @@
-import { EMPTY_RANGE, isReversed, retypeRange } from '@/lib/date-range'
+import {
+  EMPTY_RANGE,
+  isReversed,
+  problemOfRange,
+  retypeRange,
+} from '@/lib/date-range'
 import { formatRange } from '@/lib/date-wording'
 
 const locale = { languageTag: 'en-US', regionCode: 'US' }
@@ -27,6 +32,12 @@ describe('a date range', () => {
     expect(retypeRange(halfTyped, { fromText: '' }, context)).toEqual(
       EMPTY_RANGE,
     )
+  })
+
+  it('calls a half-typed end wrong only once it is left', () => {
+    const range = rangeOf('2020', '202')
+    expect(problemOfRange(range, 'toText', context)).toBeNull()
+    expect(problemOfRange(range, null, context)).toContain('not a date')
   })
 
   it('is reversed only when it holds no day', () => {

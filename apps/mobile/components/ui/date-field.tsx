@@ -15,17 +15,19 @@ export interface DateFieldProps
       'label' | 'value' | 'error' | 'placeholder' | 'className' | 'ref'
     > {
   onChangeText: (text: string) => void
+  onFocus?: () => void
   onBlur?: () => void
-  /** For a range, which words both of its ends in one line. */
-  hideReading?: boolean
+  /** Half as wide, and without the line below, which the range gives both of its ends. */
+  inRange?: boolean
 }
 
 /** Takes a typed day, month or year, or a day from the calendar. Its value is the text. */
 export function DateField({
   wholeDays,
   allowFuture,
-  hideReading,
+  inRange,
   error,
+  onFocus,
   onBlur,
   ...field
 }: DateFieldProps) {
@@ -36,19 +38,26 @@ export function DateField({
   const text = field.value.trim()
   const { period, problem } = readDate(text, dates, { wholeDays, allowFuture })
   const reading = period && dates.formatPeriod(period)
+  const expected = wholeDays ? 'Day, month and year' : 'Day, month or year'
   // A half-typed date is not wrong until the field is left.
   const ownError = typing || text === '' ? undefined : problem
 
   return (
     <>
       <TextField
-        placeholder={wholeDays ? 'Day, month and year' : 'Day, month or year'}
+        placeholder={expected}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
         error={error ?? ownError}
-        hint={hideReading || reading === text ? undefined : reading}
-        onFocus={() => setTyping(true)}
+        hint={
+          text === '' || text === reading ? undefined : (reading ?? expected)
+        }
+        hideMessage={inRange}
+        onFocus={() => {
+          setTyping(true)
+          onFocus?.()
+        }}
         onBlur={() => {
           setTyping(false)
           onBlur?.()
@@ -74,7 +83,7 @@ export function DateField({
         day={period?.firstDay}
         onClose={() => setCalendarOpen(false)}
         onPick={(day) => {
-          field.onChangeText(dates.formatDay(day))
+          field.onChangeText(dates.formatDay(day, inRange ? 'short' : 'long'))
           setCalendarOpen(false)
         }}
       />

@@ -1,9 +1,10 @@
+import { useState } from 'react'
 import { View, useWindowDimensions } from 'react-native'
 import { useDates } from '@/hooks/use-dates'
 import {
-  REVERSED_RANGE,
+  type RangeEnd,
   type TypedRange,
-  isReversed,
+  problemOfRange,
   retypeRange,
 } from '@/lib/date-range'
 import { formatRange } from '@/lib/date-wording'
@@ -28,6 +29,7 @@ export function DateRangeFields({
 }: Props) {
   const dates = useDates()
   const { fontScale } = useWindowDimensions()
+  const [typingIn, setTypingIn] = useState<RangeEnd | null>(null)
   const ends = [
     ['fromText', fromLabel],
     ['toText', toLabel],
@@ -47,7 +49,9 @@ export function DateRangeFields({
               placeholder="Any date"
               value={value[end]}
               allowFuture
-              hideReading
+              inRange
+              onFocus={() => setTypingIn(end)}
+              onBlur={() => setTypingIn(null)}
               onChangeText={(text) =>
                 onChange(retypeRange(value, { [end]: text }, dates))
               }
@@ -56,8 +60,8 @@ export function DateRangeFields({
         ))}
       </View>
       <FieldMessage
-        error={isReversed(value) ? REVERSED_RANGE : null}
-        hint={formatRange(value, dates.locale)}
+        error={problemOfRange(value, typingIn, dates)}
+        hint={formatRange(value, dates.locale) ?? 'A day, a month or a year'}
       />
     </View>
   )

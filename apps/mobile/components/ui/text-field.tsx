@@ -23,6 +23,8 @@ export interface TextFieldProps extends Omit<
   value: string
   error?: string | null
   hint?: string
+  /** Leaves the error and hint to a line that several fields share. */
+  hideMessage?: boolean
   /** A counter shows near it. Nothing is cut: the form's rule refuses longer text. */
   limit?: number
   icon?: LucideIcon
@@ -36,6 +38,7 @@ export function TextField({
   value,
   error,
   hint,
+  hideMessage,
   limit,
   icon,
   accessory,
@@ -105,7 +108,7 @@ export function TextField({
         />
         {accessory}
       </View>
-      <FieldMessage error={error} hint={hint} />
+      {!hideMessage && <FieldMessage error={error} hint={hint} />}
       {limit !== undefined && <Counter text={text} limit={limit} />}
     </View>
   )
