@@ -1,4 +1,4 @@
-import { NOTE_SOURCES, type Payload } from '@tornleaf/schemas'
+import { NOTE_SOURCES, type Payload, tidyText } from '@tornleaf/schemas'
 import { and, count, desc, eq } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Db, Transaction } from './database'
@@ -21,8 +21,17 @@ export type Note = z.infer<typeof noteSchema>
 const openNoteSchema = z.object({ note: noteSchema, typed: z.string() })
 export type OpenNote = z.infer<typeof openNoteSchema>
 
+export function isChanged({ note, typed }: OpenNote): boolean {
+  return tidyText(typed) !== note.text
+}
+
+// A field that was left as it was opened does not open again.
+const openNotesSchema = z
+  .array(openNoteSchema)
+  .transform((open) => open.filter(isChanged))
+
 export function openNotesOf(cardId: string): DraftSlot<OpenNote[]> {
-  return { key: `notes/${cardId}`, schema: z.array(openNoteSchema) }
+  return { key: `notes/${cardId}`, schema: openNotesSchema }
 }
 
 export function selectNotes(db: Db) {

@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { NotesSection } from '@/components/notes/notes-section'
 import { SuitLabel } from '@/components/ui/suit'
 import { Text } from '@/components/ui/text'
 import type { Card } from '@/data/card-reads'
@@ -23,6 +24,7 @@ export function CardText({ card }: { card: Card }) {
           {card.statement}
         </Text>
       ) : null}
+      <NotesSection cardId={card.id} />
     </View>
   )
 }
