@@ -21,9 +21,12 @@ const unsavedDrawSchema = z.object({
 })
 export type UnsavedDraw = z.infer<typeof unsavedDrawSchema>
 
-export const UNSAVED_DRAW: DraftSlot<UnsavedDraw> = {
+/** A draw that nothing was written on is not taken up again. */
+export const UNSAVED_DRAW: DraftSlot<UnsavedDraw | null> = {
   key: 'one-card',
-  schema: unsavedDrawSchema,
+  schema: unsavedDrawSchema.transform((draw) =>
+    tidyText(draw.note) ? draw : null,
+  ),
 }
 
 /** Distinct cards, each card in the deck as likely as any other in every place. */

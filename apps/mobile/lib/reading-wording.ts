@@ -6,6 +6,11 @@ export const SOURCE_NAMES: Record<NoteSource, string> = {
   fourCard: 'Four-card reading',
 }
 
+export const KIND_NAMES = {
+  draw: SOURCE_NAMES.oneCard,
+  reading: SOURCE_NAMES.fourCard,
+}
+
 export const MODE_NAMES: Record<ReadingMode, string> = {
   random: 'Random',
   manual: 'Manual',

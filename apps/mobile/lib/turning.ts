@@ -1,4 +1,8 @@
-import type { ReadingInProgress } from '@tornleaf/schemas'
+import { CARDS_IN_A_READING, type ReadingInProgress } from '@tornleaf/schemas'
+import { range } from 'es-toolkit/math'
+
+/** The indexes of a reading's positions. */
+export const PLACES = range(CARDS_IN_A_READING)
 
 type Position = ReadingInProgress['positions'][number]
 

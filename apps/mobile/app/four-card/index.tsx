@@ -1,0 +1,1 @@
+export { FourCardScreen as default } from '@/components/readings/four-card-screen'

@@ -1,0 +1,1 @@
+export { RandomReadingScreen as default } from '@/components/readings/random-reading-screen'

@@ -1,0 +1,1 @@
+export { OneCardScreen as default } from '@/components/readings/one-card-screen'

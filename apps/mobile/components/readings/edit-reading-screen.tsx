@@ -1,0 +1,123 @@
+import { TEXT_LIMITS } from '@tornleaf/schemas'
+import { isEqual } from 'es-toolkit/predicate'
+import { useEffect, useMemo, useState } from 'react'
+import { FormTextField } from '@/components/ui/form-fields'
+import { useLeaveGuard } from '@/components/ui/leave-guard'
+import { ScrollScreen } from '@/components/ui/screen'
+import type { SavedReading } from '@/data/reading-reads'
+import { editDraftOf } from '@/data/reading-writes'
+import { type Draft, useDraft } from '@/hooks/use-draft'
+import { useGoBack } from '@/hooks/use-go-back'
+import { useKeptForm } from '@/hooks/use-kept-form'
+import { useServices } from '@/hooks/use-services'
+import {
+  EDIT_RULES,
+  type EditValues,
+  type ReadingEditDraft,
+  changesIn,
+  editValuesOf,
+} from '@/lib/reading-forms'
+import { useEditReadingMutation, useReadingQuery } from '@/store/readings'
+import { GoneReading } from './gone-reading'
+import { noteLabels } from './note-labels'
+import { PendingScreen } from './pending-screen'
+import { SaveFooter } from './save-footer'
+
+const TITLE = 'Edit Reading'
+
+export function EditReadingScreen({ id }: { id: string }) {
+  const { data, error, refetch } = useReadingQuery(id)
+  const draft = useDraft(useMemo(() => editDraftOf(id), [id]))
+  // As first read, so that neither an edit nor a deletion from elsewhere disturbs the form.
+  const [reading, setReading] = useState(data)
+  if (data && !reading) setReading(data)
+
+  if (reading && draft.value !== undefined) {
+    return <EditForm reading={reading} draft={draft} />
+  }
+  if (data === null) return <GoneReading />
+  return (
+    <PendingScreen
+      title={TITLE}
+      backTo={`/readings/${id}`}
+      error={error ?? draft.readError}
+      onRetry={error ? refetch : draft.retry}
+    />
+  )
+}
+
+interface Props {
+  reading: SavedReading
+  draft: Draft<ReadingEditDraft>
+}
+
+function EditForm({ reading, draft }: Props) {
+  const { entity, id, cards, cardIds } = reading
+  const { crypto } = useServices()
+  const goBack = useGoBack(`/readings/${id}`)
+  const guard = useLeaveGuard(Boolean(draft.value))
+  const [editReading] = useEditReadingMutation()
+  const [opened] = useState(
+    () => draft.value?.opened ?? editValuesOf(reading, crypto.uuid),
+  )
+
+  // Leaving asks first, so the draft outlives only an app that was ended.
+  const { change } = draft
+  useEffect(() => () => change(() => null), [change])
+
+  const { control, ...saving } = useKeptForm<EditValues>({
+    defaultValues: draft.value?.values ?? opened,
+    rules: EDIT_RULES[entity],
+    keep: (values) =>
+      change(() => (isEqual(values, opened) ? null : { opened, values })),
+    async onSave(values) {
+      await editReading({
+        entity,
+        id,
+        ...changesIn({ opened, values }),
+      }).unwrap()
+      guard.leave(goBack)
+    },
+  })
+  const note = {
+    control,
+    multiline: true,
+    placeholder: 'Optional',
+    limit: TEXT_LIMITS.note,
+  }
+
+  return (
+    <ScrollScreen
+      title={TITLE}
+      backTo={`/readings/${id}`}
+      footer={<SaveFooter {...saving} />}
+    >
+      {entity === 'reading' && (
+        <FormTextField
+          control={control}
+          name="question"
+          label="Question"
+          multiline
+          limit={TEXT_LIMITS.question}
+        />
+      )}
+      {opened.notes.map(({ id: noteId, cardId }, index) => {
+        const place = cardIds.indexOf(cardId)
+        return (
+          <FormTextField
+            key={noteId}
+            name={`notes.${index}.text`}
+            {...note}
+            {...(entity === 'draw'
+              ? { label: 'Note' }
+              : noteLabels(place, cards[place]))}
+          />
+        )
+      })}
+      {entity === 'reading' && (
+        <FormTextField name="overallNote" label="Overall note" {...note} />
+      )}
+      {guard.dialog}
+    </ScrollScreen>
+  )
+}

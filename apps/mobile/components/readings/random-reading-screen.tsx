@@ -1,0 +1,59 @@
+import { TEXT_LIMITS } from '@tornleaf/schemas'
+import { Button } from '@/components/ui/button'
+import { ScrollScreen } from '@/components/ui/screen'
+import { TextField } from '@/components/ui/text-field'
+import { READING_IN_PROGRESS } from '@/data/drafts'
+import { UNDEALT_QUESTION } from '@/data/reading-in-progress'
+import { useAction } from '@/hooks/use-action'
+import { useDraft } from '@/hooks/use-draft'
+import { useDealReadingMutation } from '@/store/readings'
+import { DealtReading, HEADER } from './dealt-reading'
+import { PendingScreen } from './pending-screen'
+
+/** The reading in progress, or else the question that starts one. */
+export function RandomReadingScreen() {
+  const reading = useDraft(READING_IN_PROGRESS)
+  const question = useDraft(UNDEALT_QUESTION)
+  const [dealReading] = useDealReadingMutation()
+  const deal = useAction(async () => {
+    const dealt = await dealReading(question.value ?? '').unwrap()
+    reading.change(() => dealt)
+    question.close()
+  })
+
+  const unread = [reading, question].find(({ value }) => value === undefined)
+  if (unread) {
+    return (
+      <PendingScreen
+        {...HEADER}
+        error={unread.readError}
+        onRetry={unread.retry}
+      />
+    )
+  }
+  if (reading.value)
+    return <DealtReading reading={reading.value} draft={reading} />
+  return (
+    <ScrollScreen
+      {...HEADER}
+      footer={
+        <Button label="Deal" busy={deal.busy} onPress={() => deal.run()} />
+      }
+    >
+      <TextField
+        label="Question"
+        placeholder="What would you like to ask your cards?"
+        hint="Four cards are dealt face down, for you to turn one at a time."
+        multiline
+        autoFocus
+        limit={TEXT_LIMITS.question}
+        value={question.value ?? ''}
+        error={deal.error}
+        onChangeText={(text) => {
+          deal.clearError()
+          question.change(() => text || null)
+        }}
+      />
+    </ScrollScreen>
+  )
+}
