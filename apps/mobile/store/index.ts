@@ -10,12 +10,14 @@ import { browsingSlice } from './deck'
 import { draftsSlice } from './drafts'
 import { thumbnailRepairsSlice } from './pictures'
 import { searchSlice } from './search'
+import { slideshowSlice } from './slideshow'
 
 const reducer = combineSlices(
   batchSlice,
   browsingSlice,
   draftsSlice,
   searchSlice,
+  slideshowSlice,
   thumbnailRepairsSlice,
   api,
 )

@@ -1,0 +1,1 @@
+export { SlideshowScreen as default } from '@/components/slideshow/slideshow-screen'
