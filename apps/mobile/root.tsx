@@ -7,7 +7,7 @@ import { useOpenedStore } from '@/hooks/use-opened-store'
 import { ServicesContext } from '@/hooks/use-services'
 import type { Services } from '@/lib/services'
 
-const routes = require.context('./app')
+const routes = require.context('./app', true)
 
 export function Root({ services }: { services: Services }) {
   const { store, failure, retry } = useOpenedStore(services)
