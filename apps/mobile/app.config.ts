@@ -35,8 +35,9 @@ const config: ExpoConfig = {
       backgroundColor: PALETTES.light.primary,
     },
     allowBackup: false,
-    // Expo's template and expo-media-library declare these, and the app uses none.
+    // Expo's template and libraries declare these, and the app uses none.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',

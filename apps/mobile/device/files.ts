@@ -2,13 +2,16 @@ import { delay } from 'es-toolkit/promise'
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import type { AnyFile, AppFile, Files } from '@/lib/services'
 
-const rootOf = ({ area }: AppFile) =>
-  area === 'documents' ? Paths.document : Paths.cache
+/** Expo's own joining leaves [, ], ^ and | bare, and Android refuses such an address. */
+function uriOf(file: AnyFile): string {
+  if (file.area === 'picked') return file.uri
+  const root = file.area === 'documents' ? Paths.document : Paths.cache
+  const names = file.path.split('/').map(encodeURIComponent)
+  return [root.uri.replace(/\/$/, ''), ...names].join('/')
+}
 
 export function fileAt(file: AnyFile): File {
-  return file.area === 'picked'
-    ? new File(file.uri)
-    : new File(rootOf(file), file.path)
+  return new File(uriOf(file))
 }
 
 /** The place for a new file, with its folders made. */
@@ -19,7 +22,7 @@ export function placeFor(file: AppFile): File {
 }
 
 export const files: Files = {
-  uri: (file) => (file.area === 'picked' ? file.uri : fileAt(file).uri),
+  uri: uriOf,
 
   async size(file) {
     const found = fileAt(file)
@@ -32,10 +35,7 @@ export const files: Files = {
 
   async remove(file) {
     // Each says that it exists only if the path is of its own kind.
-    for (const entry of [
-      fileAt(file),
-      new Directory(rootOf(file), file.path),
-    ]) {
+    for (const entry of [fileAt(file), new Directory(uriOf(file))]) {
       if (entry.exists) entry.delete()
     }
   },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 import { File, Paths } from 'expo-file-system'
+import { Platform } from 'react-native'
 import { placeFor } from './files'
 import type { Temporaries } from './temporaries'
 
@@ -25,9 +26,14 @@ export async function writeTemporaryFile(
 }
 
 export const temporaryFiles: Temporaries = {
-  // Android hands over a stream, and iOS a file in a folder that it may empty.
+  // Android hands over a stream of the user's own file. iOS hands over a copy
+  // that is ours to remove, in a folder that it may empty at any time.
   makeReadable: (uri) =>
-    writeTemporaryFile((target) => new File(uri).copy(target)),
+    writeTemporaryFile((target) =>
+      Platform.OS === 'ios'
+        ? new File(uri).move(target)
+        : new File(uri).copy(target),
+    ),
   discard,
   release: (reference) => reference.release(),
 }
