@@ -1,6 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import { noop } from 'es-toolkit/function'
 import { Mutex } from 'es-toolkit/promise'
+import { createEmitter } from '@/lib/emitter'
 import type { Clock, SqliteConnection, SqlValue } from '@/lib/services'
 
 export type Db = SqliteRemoteDatabase
@@ -42,7 +43,7 @@ export function createDatabase(
 ): Database {
   // On one connection, a rollback would otherwise discard another caller's write.
   const inTurn = createQueue()
-  const listeners = new Set<() => void>()
+  const commits = createEmitter()
   const db = drizzle(
     async (sql, params: SqlValue[], method) => {
       const rows = await connection.query(sql, params)
@@ -71,13 +72,10 @@ export function createDatabase(
     async write(work, { quiet } = { quiet: false }) {
       const result = await inTurn(() => transact(work))
       const silent = typeof quiet === 'function' ? quiet(result) : quiet
-      if (!silent) for (const listener of listeners) listener()
+      if (!silent) commits.emit()
       return result
     },
-    onCommit(listener) {
-      listeners.add(listener)
-      return () => void listeners.delete(listener)
-    },
+    onCommit: commits.subscribe,
     close: () => inTurn(() => connection.close()),
   }
 }

@@ -76,7 +76,8 @@ CREATE TABLE files_to_sweep (path TEXT PRIMARY KEY) STRICT;
 
 CREATE TABLE sync_state (
   id INTEGER PRIMARY KEY CHECK (id = 1), device_id TEXT NOT NULL, enabled INTEGER NOT NULL,
-  server_url TEXT, space_id TEXT, last_pulled_at TEXT, generation TEXT
+  server_url TEXT, space_id TEXT, last_pulled_at TEXT, generation TEXT,
+  resyncs INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 `
 

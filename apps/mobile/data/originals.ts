@@ -50,7 +50,6 @@ interface Arrival {
   deliver: (to: AppFile) => Promise<void>
   /** Records to commit together with the picture. */
   commit?: (tx: Transaction) => Promise<void>
-  uploadState?: 'pending' | 'uploaded'
 }
 
 /**
@@ -90,7 +89,7 @@ export async function keepOriginal(
 
 async function placeAndCommit(
   storage: Storage,
-  { picture, commit, uploadState = 'pending' }: Arrival,
+  { picture, commit }: Arrival,
   incoming: AppFile,
   thumbnail: NewThumbnail | null,
 ): Promise<void> {
@@ -114,7 +113,7 @@ async function placeAndCommit(
     const row = {
       sha256,
       byteSize,
-      uploadState,
+      uploadState: 'pending' as const,
       originalPath: original.path,
       thumbPath: thumbnail?.path,
       thumbByteSize: thumbnail?.byteSize,

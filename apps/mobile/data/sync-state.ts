@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import type { Db } from './database'
 import {
   cardImages,
@@ -18,9 +19,24 @@ export async function readSyncState(db: Db): Promise<SyncState> {
   return state
 }
 
+export async function updateSyncState(
+  db: Db,
+  changes: Partial<Omit<SyncState, 'id' | 'resyncs'>>,
+): Promise<void> {
+  await db.update(syncState).set(changes)
+}
+
+/** Whether a picture that this device lacks can still arrive. */
+export async function isSyncing(db: Db): Promise<boolean> {
+  const { enabled, spaceId } = await readSyncState(db)
+  return enabled && spaceId !== null
+}
+
 /** The one recovery: pull everything again, and offer the server everything. */
 export async function requestFullResync(db: Db): Promise<void> {
-  await db.update(syncState).set({ lastPulledAt: null })
+  await db
+    .update(syncState)
+    .set({ lastPulledAt: null, resyncs: sql`${syncState.resyncs} + 1` })
   await db.update(originals).set({ uploadState: 'pending' })
   for (const table of [cards, cardImages, notes, draws, readings, tombstones]) {
     await db.update(table).set({ waiting: true })

@@ -121,4 +121,6 @@ export const syncState = sqliteTable('sync_state', {
   spaceId: text(),
   lastPulledAt: text(),
   generation: text(),
+  /** Counts full resyncs, so that a request begun before one cannot undo it. */
+  resyncs: integer().notNull().default(0),
 })
