@@ -7,6 +7,7 @@ import {
 import { FailurePage } from '@/components/app/failure-page'
 import { usePalette } from '@/hooks/use-palette'
 import { usePurge } from '@/hooks/use-purge'
+import { useSyncSchedule } from '@/hooks/use-sync'
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   return (
@@ -21,6 +22,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 export default function RootLayout() {
   const { background } = usePalette()
   usePurge()
+  useSyncSchedule()
   return (
     // The navigator's own ground is grey, and would flash between screens.
     <ThemeProvider

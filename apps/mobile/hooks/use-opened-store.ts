@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react'
 import { openStorage } from '@/data/storage'
 import type { Services } from '@/lib/services'
 import { type AppStore, createStore } from '@/store'
+import { createAppSyncEngine } from './use-sync'
 
 /** Opens the deck once, for as long as the app runs. */
 export function useOpenedStore(services: Services) {
@@ -14,7 +15,10 @@ export function useOpenedStore(services: Services) {
     if (started.current) return
     started.current = true
     openStorage(services).then(
-      (storage) => setStore(createStore({ storage, services })),
+      (storage) => {
+        const sync = createAppSyncEngine(storage, services)
+        setStore(createStore({ storage, services, sync }))
+      },
       (error: unknown) => {
         started.current = false
         setFailure({ error })

@@ -2,11 +2,13 @@ import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react'
 import type { Storage } from '@/data/storage'
 import { type Failure, explain } from '@/lib/errors'
 import type { Services } from '@/lib/services'
+import type { SyncEngine } from '@/sync/engine'
 
 /** What thunks and endpoints are handed. */
 export interface StoreContext {
   storage: Storage
   services: Services
+  sync: SyncEngine
 }
 
 type Job = (context: StoreContext) => Promise<unknown>

@@ -11,6 +11,7 @@ import { draftsSlice } from './drafts'
 import { thumbnailRepairsSlice } from './pictures'
 import { searchSlice } from './search'
 import { slideshowSlice } from './slideshow'
+import { syncSlice } from './sync'
 
 const reducer = combineSlices(
   batchSlice,
@@ -19,6 +20,7 @@ const reducer = combineSlices(
   searchSlice,
   slideshowSlice,
   thumbnailRepairsSlice,
+  syncSlice,
   api,
 )
 
@@ -38,6 +40,9 @@ export function createStore(context: StoreContext) {
   })
   context.storage.onCommit(() =>
     store.dispatch(api.util.invalidateTags([STORED])),
+  )
+  context.sync.onStatus((status) =>
+    store.dispatch(syncSlice.actions.statusChanged(status)),
   )
   return store
 }

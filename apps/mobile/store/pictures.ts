@@ -1,6 +1,6 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit'
 import { storedFile } from '@/data/stored-files'
-import { readSyncState } from '@/data/sync-state'
+import { isSyncing } from '@/data/sync-state'
 import { rebuildThumbnail } from '@/data/thumbnails'
 import { type StoreContext, api, watching } from './api'
 
@@ -13,7 +13,7 @@ const picturesApi = api.injectEndpoints({
       ),
     ),
     picturesCanArrive: build.query<boolean, void>(
-      watching(async (storage) => (await storage.read(readSyncState)).enabled),
+      watching((storage) => storage.read(isSyncing)),
     ),
   }),
 })

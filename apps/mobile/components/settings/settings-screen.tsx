@@ -8,10 +8,13 @@ import { ScrollScreen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { SettingsLink, SettingsSection } from './settings-section'
 import { StorageUsedSection } from './storage-used-section'
+import { SyncSection } from './sync/sync-section'
 
 export function SettingsScreen() {
   return (
     <ScrollScreen title="Settings">
+      <SyncSection />
+
       <SettingsSection title="Keep a copy">
         <SettingsLink
           href="/settings/backup"

@@ -1,0 +1,1 @@
+export { SyncDevicesScreen as default } from '@/components/settings/sync/sync-devices-screen'
