@@ -27,7 +27,7 @@ export function useBatch(form: CardForm) {
       dispatch(replaceBatchPicture(await dispatch(inspectOrRelease(file)))),
   })
 
-  useEffect(() => () => void dispatch(endBatch()), [dispatch])
+  useEffect(() => () => dispatch(endBatch()), [dispatch])
 
   const { reset } = form
   const failedSave = current?.failedSave
@@ -65,6 +65,6 @@ export function useBatch(form: CardForm) {
       clearForNextCard()
     },
 
-    end: () => void dispatch(endBatch()),
+    end: () => dispatch(endBatch()),
   }
 }

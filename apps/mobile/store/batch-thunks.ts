@@ -1,16 +1,38 @@
+import type { UnknownAction } from '@reduxjs/toolkit'
+import { compact, differenceBy, uniqBy } from 'es-toolkit/array'
 import { type CardDetails, addCard } from '@/data/card-writes'
 import { type PickedPicture, inspectPicked } from '@/data/picked-picture'
 import type { CardFormValues } from '@/lib/card-form'
 import { explain } from '@/lib/errors'
 import type { PickedFile } from '@/lib/services'
 import type { AppThunk } from '.'
-import { batchSlice } from './batch'
+import { type BatchState, batchSlice } from './batch'
 import { releasePicked } from './picked-files'
 
 const { actions } = batchSlice
 
 /** The picture in the form and those next in line. Only their facts are kept, not their bytes. */
 const INSPECTED_AHEAD = 3
+
+const addressOf = ({ uri }: PickedFile) => uri
+
+function filesInUse({ waiting, saving, inspecting }: BatchState) {
+  const entries = [...waiting, ...saving.map(({ entry }) => entry)]
+  return uniqBy(
+    compact([inspecting, ...entries.map(({ file }) => file)]),
+    addressOf,
+  )
+}
+
+/** Changes the batch, and releases the picked copies that it then no longer needs. */
+function change(action: UnknownAction): AppThunk {
+  return (dispatch, getState) => {
+    const before = filesInUse(getState().batch)
+    dispatch(action)
+    const after = filesInUse(getState().batch)
+    void dispatch(releasePicked(...differenceBy(before, after, addressOf)))
+  }
+}
 
 function inspectAhead(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
@@ -21,17 +43,12 @@ function inspectAhead(): AppThunk<Promise<void>> {
         .find(({ picture }) => !picture)
       if (!next) return
       const { file } = next
-      dispatch(actions.inspectionBegan())
+      dispatch(actions.inspectionBegan(file))
       const found = await inspectPicked(storage, file).then(
         (picture) => ({ picture }),
         (error: unknown) => ({ refusal: explain(error) }),
       )
-      // A file that has been given a name meanwhile is tried again with that name.
-      const unnamed = getState().batch.waiting.some(
-        (entry) => entry.file.uri === file.uri && !entry.failedSave,
-      )
-      dispatch(actions.inspected({ file, ...found }))
-      if ('refusal' in found && unnamed) await dispatch(releasePicked(file))
+      dispatch(change(actions.inspected({ file, ...found })))
     }
   }
 }
@@ -45,10 +62,9 @@ function storeNamedCards(): AppThunk<Promise<void>> {
         const picture =
           entry.picture ?? (await inspectPicked(storage, entry.file))
         await addCard(storage, { details, picture })
-        await dispatch(releasePicked(entry.file))
-        dispatch(actions.saved())
+        dispatch(change(actions.saved()))
       } catch (error) {
-        dispatch(actions.saveFailed(explain(error)))
+        dispatch(change(actions.saveFailed(explain(error))))
         void dispatch(inspectAhead())
       }
     }
@@ -67,39 +83,23 @@ export function saveAndMoveOn(
   values: CardFormValues,
   details: CardDetails,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return (dispatch, getState) => {
     const alreadyStoring = getState().batch.saving.length > 0
-    dispatch(actions.named({ values, details }))
+    dispatch(change(actions.named({ values, details })))
     if (!alreadyStoring) void dispatch(storeNamedCards())
-    await dispatch(inspectAhead())
+    return dispatch(inspectAhead())
   }
 }
 
 export function skipPicture(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const [first] = getState().batch.waiting
-    dispatch(actions.skipped())
-    await dispatch(inspectAhead())
-    if (first) await dispatch(releasePicked(first.file))
+  return (dispatch) => {
+    dispatch(change(actions.skipped()))
+    return dispatch(inspectAhead())
   }
 }
 
-export function replaceBatchPicture(
-  picture: PickedPicture,
-): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
-    const [first = picture] = getState().batch.waiting
-    dispatch(actions.replaced(picture))
-    return dispatch(releasePicked(first.file))
-  }
-}
+export const replaceBatchPicture = (picture: PickedPicture) =>
+  change(actions.replaced(picture))
 
 /** Pictures that were not reached count as skipped. Cards that were named are still stored. */
-export function endBatch(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { stage, waiting } = getState().batch
-    if (stage !== 'open') return
-    dispatch(actions.ended())
-    await dispatch(releasePicked(...waiting.map(({ file }) => file)))
-  }
-}
+export const endBatch = () => change(actions.ended())

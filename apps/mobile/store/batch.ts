@@ -5,13 +5,13 @@ import type { CardFormValues } from '@/lib/card-form'
 import type { PickedFile } from '@/lib/services'
 
 /** What was found out about a picked file. It has neither until it has been read. */
-export interface Inspection {
+interface Inspection {
   file: PickedFile
   picture?: PickedPicture
   refusal?: string
 }
 
-export interface BatchEntry extends Inspection {
+interface BatchEntry extends Inspection {
   /** Its place in the pick, from 1. */
   number: number
   /** A card that could not be stored comes back with what was typed for it. */
@@ -32,7 +32,7 @@ export interface BatchState {
   waiting: BatchEntry[]
   /** Named and on their way into the deck, so that typing never waits for a copy. */
   saving: NamedEntry[]
-  inspecting: boolean
+  inspecting: PickedFile | null
   added: number
   skipped: number
   /** Why each file that was passed over is not in the deck. */
@@ -46,7 +46,7 @@ const initialState: BatchState = {
   total: 0,
   waiting: [],
   saving: [],
-  inspecting: false,
+  inspecting: null,
   added: 0,
   skipped: 0,
   problems: [],
@@ -88,12 +88,12 @@ export const batchSlice = createSlice({
       inspecting,
     }),
 
-    inspectionBegan(state) {
-      state.inspecting = true
+    inspectionBegan(state, { payload: file }: PayloadAction<PickedFile>) {
+      state.inspecting = file
     },
 
     inspected(state, { payload }: PayloadAction<Inspection>) {
-      state.inspecting = false
+      state.inspecting = null
       const entry = state.waiting.find(
         ({ file }) => file.uri === payload.file.uri,
       )
@@ -142,6 +142,7 @@ export const batchSlice = createSlice({
     },
 
     ended(state) {
+      if (state.stage !== 'open') return
       state.stage = 'ended'
       state.skipped += state.waiting.length
       state.waiting = []

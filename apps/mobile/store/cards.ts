@@ -2,7 +2,6 @@ import { findRepeat, getCard } from '@/data/card-reads'
 import { countCards, findCardIds } from '@/data/card-search'
 import { addCard, editCard } from '@/data/card-writes'
 import { bringBack, deleteRecord } from '@/data/deletion'
-import { inspectPicked } from '@/data/picked-picture'
 import { api, watching, writing } from './api'
 
 export const cardsApi = api.injectEndpoints({
@@ -11,7 +10,6 @@ export const cardsApi = api.injectEndpoints({
     cardCount: build.query(watching(countCards)),
     repeat: build.query(watching(findRepeat)),
     snapshotCardIds: build.mutation(writing(findCardIds)),
-    inspectPicked: build.mutation(writing(inspectPicked)),
     addCard: build.mutation(writing(addCard)),
     editCard: build.mutation(writing(editCard)),
     deleteRecord: build.mutation(writing(deleteRecord)),
@@ -24,7 +22,6 @@ export const {
   useCardCountQuery,
   useRepeatQuery,
   useSnapshotCardIdsMutation,
-  useInspectPickedMutation,
   useAddCardMutation,
   useEditCardMutation,
   useDeleteRecordMutation,

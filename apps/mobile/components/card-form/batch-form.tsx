@@ -52,6 +52,7 @@ export function BatchForm({ title, form }: { title: string; form: CardForm }) {
   return (
     <ScrollScreen
       title={title}
+      step={current.number}
       action={
         <Text variant="muted" className="px-2">
           {position}

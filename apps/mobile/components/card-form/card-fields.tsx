@@ -15,8 +15,6 @@ interface Props {
   focusName?: boolean
   /** Return, in the name field. */
   onSubmit: () => unknown
-  /** Follows the fields. */
-  children?: ReactNode
 }
 
 /** The picture stands above the fields on a phone, and beside them on a tablet. */
@@ -26,7 +24,6 @@ export function CardFields({
   notices,
   focusName,
   onSubmit,
-  children,
 }: Props) {
   return (
     <View className="gap-3 md:flex-row md:gap-8">
@@ -68,7 +65,6 @@ export function CardFields({
           limit={TEXT_LIMITS.statement}
           multiline
         />
-        {children}
       </View>
     </View>
   )

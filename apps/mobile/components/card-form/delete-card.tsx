@@ -32,10 +32,9 @@ export function DeleteCard({ card: { id, name }, leave }: Props) {
   return (
     <>
       <Button
-        variant="destructive"
+        variant="text"
         icon={Trash}
         label="Delete"
-        className="mt-3 self-start"
         onPress={() => setAsking(true)}
       />
       <ConfirmDialog

@@ -42,7 +42,7 @@ export function PictureInvitation({ sources }: { sources: PictureSources }) {
         onPress={() => sources.fromLibrary()}
       />
       <Text variant="caption" className="text-center">
-        Choose one picture, or many at once.
+        One picture, or many at once.
       </Text>
       <View className="flex-row flex-wrap justify-center gap-x-2">
         <OtherSources sources={sources} />
@@ -77,11 +77,11 @@ interface Props {
 
 export function PictureField({ sources, facts, children }: Props) {
   return (
-    <View className="flex-row items-center gap-4 md:flex-col md:items-stretch md:gap-3">
+    <View className="flex-row items-start gap-4 md:flex-col md:items-stretch md:gap-3">
       <View className="aspect-[5/8] w-[106px] overflow-hidden rounded-lg bg-muted md:w-full">
         {children}
       </View>
-      <View className="shrink items-start md:items-stretch">
+      <View className="flex-1 items-start md:flex-none md:items-stretch">
         <Button
           variant="outline"
           label="Replace image"
@@ -92,7 +92,7 @@ export function PictureField({ sources, facts, children }: Props) {
           {facts &&
             `${facts.width} × ${facts.height} · ${formatBytes(facts.byteSize)}\nKept exactly as it is`}
         </Text>
-        <View className="-ml-2 max-w-full flex-row flex-wrap">
+        <View className="-mx-2 items-start self-stretch">
           <OtherSources sources={sources} />
         </View>
       </View>

@@ -40,6 +40,7 @@ export function SingleCardForm<Saved>({
     <ScrollScreen
       title={title}
       backTo={backTo}
+      action={card && <DeleteCard card={card} leave={guard.leave} />}
       footer={
         <>
           {save.error !== sources.error && (
@@ -74,9 +75,7 @@ export function SingleCardForm<Saved>({
             saving={save.busy}
           />
         }
-      >
-        {card && <DeleteCard card={card} leave={guard.leave} />}
-      </CardFields>
+      />
       {guard.dialog}
     </ScrollScreen>
   )

@@ -1,9 +1,10 @@
 import type { Href } from 'expo-router'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import {
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -72,6 +73,8 @@ export function Screen({ title, action, backTo, wide, children }: ScreenProps) {
 interface ScrollBodyProps {
   /** Of a bar that rides on the keyboard below this body. */
   footerHeight?: number
+  /** For content that comes in steps: each new one starts at the top. */
+  step?: number
   className?: string
   children: ReactNode
 }
@@ -79,12 +82,20 @@ interface ScrollBodyProps {
 /** A padded, scrolling column that keeps the field in use above the keyboard. */
 export function ScrollBody({
   footerHeight = 0,
+  step,
   className,
   children,
 }: ScrollBodyProps) {
   const { bottom } = useSafeAreaInsets()
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null)
+  useEffect(() => {
+    if (step !== undefined)
+      scroller.current?.scrollTo({ y: 0, animated: false })
+  }, [step])
+
   return (
     <KeyboardAwareScrollView
+      ref={scroller}
       bottomOffset={Math.max(KEYBOARD_CLEARANCE, footerHeight + 40)}
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
@@ -100,7 +111,7 @@ export function ScrollBody({
   )
 }
 
-interface ScrollScreenProps extends ScreenProps {
+interface ScrollScreenProps extends ScreenProps, Pick<ScrollBodyProps, 'step'> {
   /** Stays at the bottom, and above the keyboard: Save, and why it failed. */
   footer?: ReactNode
 }
@@ -108,6 +119,7 @@ interface ScrollScreenProps extends ScreenProps {
 /** A Screen for forms and text. Its children stand in a column, 16 px apart. */
 export function ScrollScreen({
   footer,
+  step,
   wide,
   children,
   ...header
@@ -117,7 +129,11 @@ export function ScrollScreen({
   const width = wide ? undefined : READABLE_WIDTH
   return (
     <Screen wide {...header}>
-      <ScrollBody footerHeight={footer ? footerHeight : 0} className={width}>
+      <ScrollBody
+        step={step}
+        footerHeight={footer ? footerHeight : 0}
+        className={width}
+      >
         {children}
       </ScrollBody>
       {footer ? (
