@@ -25,10 +25,14 @@ module.exports = {
   theme: {
     fontFamily: FONTS,
     extend: {
-      colors: mapEntries(PALETTES.light, ([name]) => [
-        name,
-        `rgb(var(--${name}) / <alpha-value>)`,
-      ]),
+      colors: {
+        ...mapEntries(PALETTES.light, ([name]) => [
+          name,
+          `rgb(var(--${name}) / <alpha-value>)`,
+        ]),
+        // Tailwind's reset paints placeholders this grey, whose own value is too faint to read.
+        gray: { 400: 'rgb(var(--muted-foreground))' },
+      },
     },
   },
   plugins: [
