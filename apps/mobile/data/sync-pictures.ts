@@ -77,6 +77,7 @@ export async function offerOriginals(
   const named = records.flatMap((record) =>
     record.entity === 'cardImage' ? record.payload.sha256 : [],
   )
+  if (named.length === 0) return
   await db
     .update(originals)
     .set({ uploadState: 'pending' })

@@ -37,9 +37,10 @@ export function createSyncEngine(options: EngineOptions) {
   // For the requests that are made outside a session.
   let untilOff = new AbortController()
 
-  function newcomer({ state, address }: Setup) {
+  function newcomer({ state, pairing, address }: Setup) {
     if (!state.enabled) throw new UserError('Turn sync on first.')
     if (!address) throw new UserError('Enter the server address first.')
+    if (pairing === undefined) throw new Error('The secure store is locked')
     const device = { deviceId: state.deviceId, label: options.deviceLabel }
     return { address, device }
   }

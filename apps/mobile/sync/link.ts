@@ -20,7 +20,8 @@ export interface LinkOptions extends Keeping {
 
 export interface Setup {
   state: SyncState
-  pairing: Pairing | null
+  /** Undefined when the secure store could not be read. */
+  pairing: Pairing | null | undefined
   address: string | null
 }
 
@@ -83,7 +84,7 @@ export function createLink(options: LinkOptions) {
     // A locked phone refuses the secure store, which must not pass for being unpaired.
     const pairing = await loadPairing(options).catch((error: unknown) => {
       failure = error
-      return null
+      return undefined
     })
     const state = await storage.read(readSyncState)
     const wanted = state.enabled ? pairing : null
