@@ -8,12 +8,13 @@ config.resolver.assetExts.push('wasm')
 
 // An optimised build inlines these values, and Metro's cache does not notice a change.
 if (process.env.NODE_ENV === 'production') {
-  const { EXPO_PUBLIC_API_URL, EXPO_PUBLIC_PRINT_HELPER_URL } = process.env
-  config.cacheVersion = `${EXPO_PUBLIC_API_URL} ${EXPO_PUBLIC_PRINT_HELPER_URL}`
+  config.cacheVersion = [
+    process.env.EXPO_PUBLIC_API_URL,
+    process.env.EXPO_PUBLIC_PRINT_HELPER_URL,
+  ].join()
 }
 
 module.exports = withNativeWind(config, {
   input: require.resolve('@tornleaf/mobile/global.css'),
-  configPath: require.resolve('@tornleaf/mobile/tailwind.config'),
   disableTypeScriptGeneration: true,
 })

@@ -1,5 +1,12 @@
 import { PDFDocument } from 'pdf-lib'
-import { expect, test } from './support'
+import {
+  expect,
+  listStoredFiles,
+  openSample,
+  readStoredFile,
+  sha256,
+  test,
+} from './support'
 
 const WAITING = /open in another tab/
 
@@ -23,6 +30,41 @@ test('a switch with a wrong value says what it takes', async ({ page }) => {
   await expect(page.getByRole('status')).toContainText(
     '?photos takes granted, limited, denied.',
   )
+})
+
+test('stored pictures still load after a hard reload', async ({
+  page,
+  context,
+}) => {
+  await openSample(page, { sample: 1 })
+  const devTools = await context.newCDPSession(page)
+  await Promise.all([
+    page.waitForEvent('load'),
+    devTools.send('Page.reload', { ignoreCache: true }),
+  ])
+  await expect(page.locator('img[src*="/thumbnails/"]')).toHaveJSProperty(
+    'naturalHeight',
+    400,
+  )
+})
+
+test.describe('the sample deck', () => {
+  test('shares a few distinct pictures among its cards', async ({ page }) => {
+    await openSample(page, { sample: 40, pictures: 3 })
+    await expect(page.getByText('40 cards')).toBeVisible()
+
+    const originals = await listStoredFiles(page, 'documents/originals')
+    expect(originals).toHaveLength(3)
+    for (const path of originals) {
+      expect(path).toContain(sha256(await readStoredFile(page, path)))
+    }
+  })
+
+  test('leaves a deck that has cards as it is', async ({ page }) => {
+    await openSample(page, { sample: 2 })
+    await openSample(page, { sample: 9 })
+    await expect(page.getByText('2 cards')).toBeVisible()
+  })
 })
 
 test.describe('the print helper', () => {

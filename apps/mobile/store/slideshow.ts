@@ -30,15 +30,14 @@ export const slideshowSlice = createSlice({
   name: 'slideshow',
   initialState,
   reducers: {
-    optionsChanged(
+    optionsChanged: (
       slideshow,
       { payload }: PayloadAction<Partial<SlideshowOptions>>,
-    ) {
-      Object.assign(slideshow, payload)
-    },
-    started(slideshow, { payload }: PayloadAction<string[]>) {
-      slideshow.cardIds = payload
-    },
+    ) => ({ ...slideshow, ...payload }),
+    started: (slideshow, { payload }: PayloadAction<string[]>) => ({
+      ...slideshow,
+      cardIds: payload,
+    }),
   },
 })
 

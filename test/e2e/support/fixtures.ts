@@ -21,32 +21,34 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // Playwright reads a fixture's needs from this pattern, even an empty one.
-  browserErrors: async ({}, provide) => {
-    const errors: string[] = []
-    const allowed: RegExp[] = []
-    await provide({
-      allow: (...patterns) => allowed.push(...patterns),
-      watch(context) {
-        context.on('weberror', (event) =>
+  browserErrors: [
+    async ({ context }, provide) => {
+      const errors: string[] = []
+      const allowed: RegExp[] = []
+      function watch(profile: BrowserContext) {
+        profile.on('weberror', (event) =>
           errors.push(event.error().stack || String(event.error())),
         )
-        context.on('console', (message) => {
+        profile.on('console', (message) => {
           if (message.type() !== 'error') return
           errors.push(`${message.text()} (${message.location().url})`)
         })
-      },
-    })
-    expect(
-      errors.filter((error) => !allowed.some((pattern) => pattern.test(error))),
-      'errors in the browser',
-    ).toEqual([])
-  },
+      }
 
-  context: async ({ context, browserErrors }, provide) => {
-    browserErrors.watch(context)
-    await provide(context)
-  },
+      watch(context)
+      await provide({
+        watch,
+        allow: (...patterns) => allowed.push(...patterns),
+      })
+      expect(
+        errors.filter(
+          (error) => !allowed.some((pattern) => pattern.test(error)),
+        ),
+        'errors in the browser',
+      ).toEqual([])
+    },
+    { auto: true },
+  ],
 
   secondPage: async ({ browser, browserErrors }, provide) => {
     const context = await browser.newContext()
