@@ -11,6 +11,7 @@ import { Dialog } from '@/components/ui/dialog'
 import { EmptyState } from '@/components/ui/empty-state'
 import { ErrorState } from '@/components/ui/error-state'
 import { Icon } from '@/components/ui/icon'
+import { ListCell } from '@/components/ui/list-cell'
 import { Loading } from '@/components/ui/loading'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
@@ -141,6 +142,7 @@ export function AllowedPhotosDialog({
           keyExtractor={({ id }) => id}
           // Newly allowed photos come first, and must come into sight.
           maintainVisibleContentPosition={{ disabled: true }}
+          CellRendererComponent={ListCell}
           renderItem={({ item: photo }) => (
             <PhotoTile
               photo={photo}

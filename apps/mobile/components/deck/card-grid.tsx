@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list'
 import { type ReactNode, useCallback } from 'react'
 import { View, useWindowDimensions } from 'react-native'
 import { ErrorState } from '@/components/ui/error-state'
+import { ListCell } from '@/components/ui/list-cell'
 import { Loading } from '@/components/ui/loading'
 import type { Card } from '@/data/card-reads'
 import type { CardResults } from '@/hooks/use-card-results'
@@ -77,6 +78,7 @@ export function CardGrid({
       <FlashList
         data={cards}
         keyExtractor={idOf}
+        CellRendererComponent={ListCell}
         renderItem={renderTile}
         numColumns={columnsFor((size ?? window).width, window.fontScale)}
         onEndReached={loadMore}

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button'
 import { DateRangeFields } from '@/components/ui/date-range-fields'
 import { EmptyState } from '@/components/ui/empty-state'
 import { ErrorState } from '@/components/ui/error-state'
+import { ListCell } from '@/components/ui/list-cell'
 import { Loading } from '@/components/ui/loading'
 import { Screen } from '@/components/ui/screen'
 import { TextField } from '@/components/ui/text-field'
@@ -68,6 +69,7 @@ export function ReadingsScreen() {
         data={readings}
         keyExtractor={idOf}
         getItemType={kindOf}
+        CellRendererComponent={ListCell}
         renderItem={renderRow}
         onEndReached={loadMore}
         maintainVisibleContentPosition={NO_ANCHORING}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ListCell } from './list-cell'
 
 function Gap() {
   return <View className="h-3" />
@@ -11,6 +12,7 @@ export function PanelList<Item>(props: FlashListProps<Item>) {
   const { bottom } = useSafeAreaInsets()
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
