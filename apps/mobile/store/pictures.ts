@@ -1,6 +1,5 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit'
 import { storedFile } from '@/data/stored-files'
-import { isSyncing } from '@/data/sync-state'
 import { rebuildThumbnail } from '@/data/thumbnails'
 import { type StoreContext, api, watching } from './api'
 
@@ -12,13 +11,10 @@ const picturesApi = api.injectEndpoints({
           (await files.size(storedFile(path))) !== null,
       ),
     ),
-    picturesCanArrive: build.query<boolean, void>(
-      watching((storage) => storage.read(isSyncing)),
-    ),
   }),
 })
 
-export const { useFileExistsQuery, usePicturesCanArriveQuery } = picturesApi
+export const { useFileExistsQuery } = picturesApi
 
 /** By sha256: whether the try gave a new thumbnail. */
 type Repairs = Record<string, boolean>

@@ -15,6 +15,10 @@ export const syncSlice = createSlice({
 
 export const selectSyncStatus = (state: AppState) => state.sync
 
+/** On and paired. Null until that is known. */
+export const selectIsSyncing = ({ sync }: AppState) =>
+  sync && sync.paired && sync.phase !== 'off'
+
 export function startSyncSchedule(): AppThunk<ReturnType<typeof scheduleSync>> {
   return (_dispatch, _getState, { sync, storage, services }) =>
     scheduleSync(sync, storage, services.network)

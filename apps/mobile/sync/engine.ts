@@ -79,6 +79,7 @@ export function createSyncEngine(options: EngineOptions) {
 
     setEnabled(enabled: boolean): Promise<void> {
       if (!enabled) {
+        link.stopNow()
         untilOff.abort()
         untilOff = new AbortController()
       }

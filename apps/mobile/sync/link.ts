@@ -87,7 +87,7 @@ export function createLink(options: LinkOptions) {
       return undefined
     })
     const state = await storage.read(readSyncState)
-    const wanted = state.enabled ? pairing : null
+    const wanted = state.enabled && pairing ? pairing : null
     const changed =
       session?.standing().stopped || !isEqual(wanted, session && setup?.pairing)
     if (changed) {
@@ -113,6 +113,8 @@ export function createLink(options: LinkOptions) {
 
   return {
     report,
+    /** Does not wait its turn behind a change that is waiting for the server. */
+    stopNow: () => void session?.stop(),
     /** Null while sync is off or the device is not paired. */
     async session(): Promise<Session | null> {
       if (!setup || failure) await inTurn(reload)
@@ -122,7 +124,7 @@ export function createLink(options: LinkOptions) {
     change: <T>(work: (setup: Setup, session: Session | null) => Promise<T>) =>
       inTurn(async () => {
         try {
-          return await work(await load(), session)
+          return await work(setup && !failure ? setup : await load(), session)
         } finally {
           await reload()
         }

@@ -7,7 +7,7 @@ import {
   setUploadState,
 } from '@/data/sync-pictures'
 import { readSyncState } from '@/data/sync-state'
-import { UserError } from '@/lib/errors'
+import { UserError, isDiskFull } from '@/lib/errors'
 import type { Clock } from '@/lib/services'
 import type { Line } from './line'
 import { LONGEST_REST_MS, type SetAside } from './set-aside'
@@ -82,13 +82,6 @@ async function download(
   }
 }
 
-function concernsOnePicture(error: unknown): boolean {
-  return (
-    error instanceof ArrivedDamaged ||
-    isRefusal(error, 'wrongHash', 'imageTooLarge')
-  )
-}
-
 /** Moves originals one at a time, until none is left, the pace is used up or the line fails. */
 export async function transferPictures(
   line: Line,
@@ -96,36 +89,35 @@ export async function transferPictures(
   mayBegin: () => boolean,
 ): Promise<void> {
   setAside.release(RETRIES_PER_ROUND)
-  // A full space must not stop downloads, nor a full device uploads.
-  const ways = { up: true, down: true }
-  while (ways.up || ways.down) {
+  for (;;) {
+    const resting = setAside.resting()
+    const ways = {
+      up: !resting.includes('up'),
+      down: !resting.includes('down'),
+    }
     const next = await line.storage.read((db) =>
-      nextPictureToMove(db, ways, setAside.resting()),
+      nextPictureToMove(db, ways, resting),
     )
-    if (!next) break
+    if (!next) return setAside.forgetReleased()
     if (!mayBegin()) return
 
     const { sha256 } = next.picture
+    const way = next.uploadFrom ? 'up' : 'down'
     try {
       await (next.uploadFrom
         ? upload(line, sha256, next.uploadFrom)
         : download(line, next))
       setAside.remove(sha256)
+      setAside.remove(way)
     } catch (error) {
       if (line.signal.aborted) return
-      if (error instanceof NotOnServerYet) {
-        setAside.add(sha256, null, 0)
-      } else if (
-        isOffline(error) ||
-        isRefusal(error, 'tooManyRequests', 'notPaired')
-      ) {
+      if (isOffline(error) || isRefusal(error, 'tooManyRequests', 'notPaired'))
         return setAside.add(sha256, error, REST_WHEN_OFFLINE_MS)
-      } else {
-        setAside.add(sha256, error, LONGEST_REST_MS)
-        ways[next.uploadFrom ? 'up' : 'down'] = concernsOnePicture(error)
-      }
+      // With no room at the far end, every picture that goes this way would fail alike.
+      const noRoom = isRefusal(error, 'spaceFull') || isDiskFull(error)
+      if (error instanceof NotOnServerYet) setAside.add(sha256, null, 0)
+      else setAside.add(noRoom ? way : sha256, error, LONGEST_REST_MS)
     }
     line.onProgress()
   }
-  if (ways.up && ways.down) setAside.forgetReleased()
 }

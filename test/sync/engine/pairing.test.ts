@@ -56,6 +56,15 @@ test('turning sync off ends a sync that is under way', async () => {
   expect(a.status().text).toBe('Off')
 })
 
+test('turning sync off does not wait for a server that is slow to give a code', async () => {
+  const { a } = await twoDevices()
+  let turnedOff
+  during(a, 'invite', () => (turnedOff = a.engine.setEnabled(false)))
+  await expect(a.engine.invite()).rejects.toThrow('Syncing was stopped')
+  await turnedOff
+  expect(a.status().text).toBe('Off')
+})
+
 test('pictures are awaited only while sync is on and the device is paired', async () => {
   const device = await openTestDevice(createMemorySyncServer())
   await device.engine.setEnabled(true)

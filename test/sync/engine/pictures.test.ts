@@ -123,6 +123,15 @@ test('a space with no room for pictures stops uploads but not downloads', async 
     text: 'Could not sync, 2 changes waiting',
     problem: REFUSAL_MESSAGES.spaceFull,
   })
+
+  await a.sync()
+  const idle = await callsOf(a, async () => {
+    for (let polls = 0; polls < 3; polls++) await a.engine.syncRecords()
+  })
+  expect(idle).toEqual(['pull', 'pull', 'pull'])
+  a.line.switches = {}
+  await a.sync()
+  expect(a.status().text).toBe('Up to date')
 })
 
 test('a device with no room says so, and takes the picture once there is some', async () => {

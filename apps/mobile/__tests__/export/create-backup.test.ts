@@ -68,7 +68,7 @@ it('names each card whose picture is damaged, missing or still syncing, and leav
   })
 
   await deck.storage.write(({ db }) =>
-    db.update(syncState).set({ enabled: true }),
+    db.update(syncState).set({ enabled: true, spaceId: 'a space' }),
   )
   const { problems, zip } = await deck.backUp()
   expect(problems).toMatchObject([

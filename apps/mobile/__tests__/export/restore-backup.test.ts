@@ -177,7 +177,7 @@ describe.each([
     expect(tablet.storedPaths()).toHaveLength(6)
 
     await tablet.storage.write(({ db }) =>
-      db.update(syncState).set({ enabled: true }),
+      db.update(syncState).set({ enabled: true, spaceId: 'a space' }),
     )
     expect((await checkImages(tablet.storage, UNWATCHED)).faults).toMatchObject(
       [{ card: { name: 'Sun' }, fault: 'missing' }],

@@ -3,7 +3,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { usePicturesCanArriveQuery } from '@/store/pictures'
+import { useAppSelector } from '@/hooks/use-store'
+import { selectIsSyncing } from '@/store/sync'
 
 export function PicturePlaceholder({
   message,
@@ -24,8 +25,8 @@ export function PicturePlaceholder({
 
 /** For a card whose original this device has never held. */
 export function AbsentPicture() {
-  const { data: canArrive, isLoading } = usePicturesCanArriveQuery()
-  if (isLoading) return null
+  const canArrive = useAppSelector(selectIsSyncing)
+  if (canArrive === null) return null
   return canArrive ? (
     <PicturePlaceholder icon={RefreshCw} message="Image syncing" />
   ) : (
