@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto'
 import { existsSync } from 'node:fs'
 import { userInfo } from 'node:os'
+import { loadRootEnv } from '@tornleaf/dev/serve/command'
 import { Client } from 'pg'
 
 export interface ScratchDatabase {
@@ -37,6 +38,7 @@ export async function queryOnce<Row extends object>(
 
 /** Makes an empty database beside the one at DATABASE_URL, which it never touches. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
+  loadRootEnv()
   const server = process.env.DATABASE_URL || localAddress()
   const name = `tornleaf_test_${randomBytes(6).toString('hex')}`
   try {
