@@ -3,12 +3,13 @@ import Camera from 'lucide-react-native/icons/camera'
 import FolderOpen from 'lucide-react-native/icons/folder-open'
 import Images from 'lucide-react-native/icons/images'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { View, useWindowDimensions } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import type { PictureFacts } from '@/data/originals'
 import type { PictureSources } from '@/hooks/use-picture-sources'
 import { useServices } from '@/hooks/use-services'
+import { cn } from '@/lib/cn'
 import type { PickedFile } from '@/lib/services'
 import { formatBytes } from '@/lib/wording'
 
@@ -76,12 +77,19 @@ interface Props {
 }
 
 export function PictureField({ sources, facts, children }: Props) {
+  // Large text leaves no room for the buttons beside the picture.
+  const beside = useWindowDimensions().fontScale < 1.5
   return (
-    <View className="flex-row items-start gap-4 md:flex-col md:items-stretch md:gap-3">
+    <View
+      className={cn(
+        'gap-4 md:flex-col md:items-stretch md:gap-3',
+        beside && 'flex-row items-start',
+      )}
+    >
       <View className="aspect-[5/8] w-[106px] overflow-hidden rounded-lg bg-muted md:w-full">
         {children}
       </View>
-      <View className="flex-1 items-start md:flex-none md:items-stretch">
+      <View className="shrink grow items-start md:items-stretch">
         <Button
           variant="outline"
           label="Replace image"
