@@ -3,9 +3,13 @@ import sharp from 'sharp'
 
 /** Light and dark across a coarse grid, about their mean. */
 async function shadesOf(picture: Buffer): Promise<number[]> {
-  const grid = await sharp(picture)
+  // Decoded first, since shrinking a small JPEG as it loads trims its edges.
+  const { data, info } = await sharp(picture)
     .autoOrient()
     .flatten({ background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+  const grid = await sharp(data, { raw: info })
     .resize(24, 24, { fit: 'fill' })
     .greyscale()
     .raw()
