@@ -128,6 +128,19 @@ export interface CardPage {
   total?: number
 }
 
+// The first page is read at every keystroke, so it is small. Later ones grow,
+// so that a deck scrolled far down is read again in few steps after a commit.
+export const FIRST_PAGE: PageRequest = { after: null, limit: 24 }
+const LARGEST_PAGE = 384
+
+export function pageAfter(
+  page: CardPage,
+  { limit }: PageRequest,
+): PageRequest | undefined {
+  const after = page.cards[limit - 1]
+  return after && { after, limit: Math.min(4 * limit, LARGEST_PAGE) }
+}
+
 export async function findCardPage(
   storage: Storage,
   filter: CardFilter,

@@ -1,7 +1,8 @@
 import { useFocusEffect, useRouter } from 'expo-router'
-import { useCallback, useEffect, useRef } from 'react'
+import { useCallback } from 'react'
 import type { CardFilter } from '@/lib/card-filter'
 import { browsingEnded, selectBrowsedIds, startBrowsing } from '@/store/deck'
+import { useLatest } from './use-latest'
 import { useAppDispatch, useAppSelector } from './use-store'
 
 /** Opens Card Detail, where Previous and Next walk this list until the user comes back. */
@@ -9,10 +10,7 @@ export function useOpenCard(list: CardFilter | string[]) {
   const router = useRouter()
   const dispatch = useAppDispatch()
   // Read at the tap, so that a keystroke in a search does not redraw every tile.
-  const latestList = useRef(list)
-  useEffect(() => {
-    latestList.current = list
-  }, [list])
+  const latestList = useLatest(list)
 
   useFocusEffect(useCallback(() => void dispatch(browsingEnded()), [dispatch]))
 
@@ -21,7 +19,7 @@ export function useOpenCard(list: CardFilter | string[]) {
       router.navigate(`/cards/${id}`)
       void dispatch(startBrowsing(latestList.current))
     },
-    [dispatch, router],
+    [dispatch, router, latestList],
   )
 }
 

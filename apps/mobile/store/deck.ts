@@ -1,18 +1,15 @@
 import { type PayloadAction, createSlice } from '@reduxjs/toolkit'
 import {
   type CardPage,
+  FIRST_PAGE,
   type PageRequest,
   findCardIds,
   findCardPage,
+  pageAfter,
 } from '@/data/card-search'
 import type { CardFilter } from '@/lib/card-filter'
-import type { AppThunk } from '.'
+import type { AppState, AppThunk } from '.'
 import { api, watching } from './api'
-
-// The first page is read at every keystroke, so it is small. Later ones grow,
-// so that a deck scrolled far down is read again in few steps after a commit.
-const FIRST_PAGE: PageRequest = { after: null, limit: 24 }
-const LARGEST_PAGE = 384
 
 const deckApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -23,10 +20,7 @@ const deckApi = api.injectEndpoints({
       ),
       infiniteQueryOptions: {
         initialPageParam: FIRST_PAGE,
-        getNextPageParam({ cards }, _pages, { limit }) {
-          const after = cards[limit - 1]
-          return after && { after, limit: Math.min(4 * limit, LARGEST_PAGE) }
-        },
+        getNextPageParam: (page, _pages, request) => pageAfter(page, request),
       },
     }),
   }),
@@ -47,7 +41,7 @@ export const browsingSlice = createSlice({
 })
 
 export const { browsingEnded } = browsingSlice.actions
-export const selectBrowsedIds = browsingSlice.selectSlice
+export const selectBrowsedIds = (state: AppState) => state.browsing
 
 export function startBrowsing(
   list: CardFilter | string[],

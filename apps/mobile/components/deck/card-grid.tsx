@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list'
-import { type ReactNode, useCallback } from 'react'
+import { type ReactNode, memo, useCallback } from 'react'
 import { View, useWindowDimensions } from 'react-native'
 import { ErrorState } from '@/components/ui/error-state'
 import { ListCell } from '@/components/ui/list-cell'
@@ -12,6 +12,8 @@ import { CardTile } from './card-tile'
 // With a tile's own margin, this makes the screen's gutter of 16.
 const EDGE = 10
 const GAP = 12
+// About a row. Each tile drawn out of sight delays a search's results.
+const DRAWN_BEYOND_SCREEN = 200
 // Left on, the list jumps when a search is cleared.
 const NO_ANCHORING = { disabled: true }
 
@@ -36,7 +38,7 @@ interface Props {
   bottomInset?: number
 }
 
-export function CardGrid({
+export const CardGrid = memo(function CardGrid({
   results: { cards, total, error, loadMore, retry },
   onPressCard,
   tileRole = 'link',
@@ -83,6 +85,7 @@ export function CardGrid({
         numColumns={columnsFor((size ?? window).width, window.fontScale)}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
+        drawDistance={DRAWN_BEYOND_SCREEN}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -95,4 +98,4 @@ export function CardGrid({
       />
     </View>
   )
-}
+})

@@ -1,10 +1,17 @@
 import Search from 'lucide-react-native/icons/search'
+import { memo, useCallback } from 'react'
 import { View } from 'react-native'
 import { CheckboxChips } from '@/components/ui/chip'
 import { DateRangeFields } from '@/components/ui/date-range-fields'
 import { SUIT_OPTIONS } from '@/components/ui/suit'
 import { TextField } from '@/components/ui/text-field'
+import { useLatest } from '@/hooks/use-latest'
 import type { SearchForm } from '@/lib/search-form'
+
+type Update = (part: Partial<SearchForm>) => void
+type Part<Key extends keyof SearchForm> = Pick<SearchForm, Key> & {
+  update: Update
+}
 
 interface Props {
   /** Start from EMPTY_SEARCH, and search by `filterOf(value)`. */
@@ -13,6 +20,11 @@ interface Props {
 }
 
 export function SearchFilters({ value, onChange }: Props) {
+  const latest = useLatest({ value, onChange })
+  const update = useCallback<Update>(
+    (part) => latest.current.onChange({ ...latest.current.value, ...part }),
+    [latest],
+  )
   return (
     <View className="gap-3">
       {/* Side by side where there is room, as on a tablet. */}
@@ -25,24 +37,38 @@ export function SearchFilters({ value, onChange }: Props) {
           returnKeyType="search"
           className="shrink grow basis-80"
           value={value.name}
-          onChangeText={(name) => onChange({ ...value, name })}
+          onChangeText={(name) => update({ name })}
         />
         <View className="shrink grow basis-80">
-          <DateRangeFields
-            fromLabel="Made from"
-            toLabel="Made to"
-            value={value.range}
-            onChange={(range) => onChange({ ...value, range })}
-          />
+          <DatesMade range={value.range} update={update} />
         </View>
       </View>
-      <CheckboxChips
-        label="Suits"
-        hideLabel
-        options={SUIT_OPTIONS}
-        value={value.suits}
-        onChange={(suits) => onChange({ ...value, suits })}
-      />
+      <Suits suits={value.suits} update={update} />
     </View>
   )
 }
+
+// These two are memoised, so that a typed letter redraws only its own field.
+
+const DatesMade = memo(function DatesMade({ range, update }: Part<'range'>) {
+  return (
+    <DateRangeFields
+      fromLabel="Made from"
+      toLabel="Made to"
+      value={range}
+      onChange={(typed) => update({ range: typed })}
+    />
+  )
+})
+
+const Suits = memo(function Suits({ suits, update }: Part<'suits'>) {
+  return (
+    <CheckboxChips
+      label="Suits"
+      hideLabel
+      options={SUIT_OPTIONS}
+      value={suits}
+      onChange={(ticked) => update({ suits: ticked })}
+    />
+  )
+})

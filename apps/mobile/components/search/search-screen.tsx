@@ -1,18 +1,14 @@
-import { useRouter } from 'expo-router'
-import Play from 'lucide-react-native/icons/play'
-import Share from 'lucide-react-native/icons/share'
+import { memo, useMemo } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CardGrid } from '@/components/deck/card-grid'
 import { EmptyDeck } from '@/components/deck/empty-deck'
 import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
-import { Text } from '@/components/ui/text'
 import { useOpenCard } from '@/hooks/use-browsing'
 import { useCardResults } from '@/hooks/use-card-results'
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store'
 import { WHOLE_DECK } from '@/lib/card-filter'
-import type { SearchForm } from '@/lib/search-form'
 import { countOf, formatNumber } from '@/lib/wording'
 import { useCardCountQuery } from '@/store/cards'
 import {
@@ -23,25 +19,14 @@ import {
 } from '@/store/search'
 import { CountAboveKeyboard } from './count-above-keyboard'
 import { NoMatches } from './no-matches'
+import { ResultsBar } from './results-bar'
 import { SearchFilters } from './search-filters'
 import { SortButton } from './sort-button'
 
+// Each part reads its own piece of the search, so that a keystroke redraws little.
 export function SearchScreen() {
   const dispatch = useAppDispatch()
-  const { bottom } = useSafeAreaInsets()
-  const form = useAppSelector(selectSearchForm)
-  const filter = useAppSelector(selectSearchFilter)
-  const results = useCardResults(filter)
-  const openCard = useOpenCard(filter)
-  const { data: deckSize } = useCardCountQuery(WHOLE_DECK)
-
-  const change = (next: SearchForm) => dispatch(searchChanged(next))
-  const clear = () => dispatch(searchCleared())
-  const count =
-    results.total === undefined || deckSize === undefined
-      ? null
-      : `${formatNumber(results.total)} of ${countOf(deckSize, 'card')}`
-
+  const sort = useAppSelector((state) => selectSearchForm(state).sort)
   return (
     <Screen
       wide
@@ -49,55 +34,75 @@ export function SearchScreen() {
       action={
         <>
           <SortButton
-            value={form.sort}
-            onChange={(sort) => change({ ...form, sort })}
+            value={sort}
+            onChange={(chosen) => dispatch(searchChanged({ sort: chosen }))}
           />
-          <Button variant="text" label="Clear" onPress={clear} />
+          <Button
+            variant="text"
+            label="Clear"
+            onPress={() => dispatch(searchCleared())}
+          />
         </>
       }
     >
-      <CardGrid
-        results={results}
-        onPressCard={openCard}
-        bottomInset={bottom}
-        header={
-          <View className="gap-1 pb-0.5">
-            <SearchFilters value={form} onChange={change} />
-            {count !== null && (
-              <ResultsBar count={count} empty={results.total === 0} />
-            )}
-          </View>
-        }
-        empty={deckSize === 0 ? <EmptyDeck /> : <NoMatches onClear={clear} />}
-      />
-      {count !== null && <CountAboveKeyboard count={count} />}
+      <Results />
     </Screen>
   )
 }
 
-function ResultsBar({ count, empty }: { count: string; empty: boolean }) {
-  const router = useRouter()
+const Filters = memo(function Filters() {
+  const dispatch = useAppDispatch()
+  const form = useAppSelector(selectSearchForm)
   return (
-    <View className="flex-row flex-wrap items-center justify-between">
-      <Text variant="heading" aria-live="polite" className="py-2.5">
-        {count}
-      </Text>
-      <View className="-mx-2 shrink flex-row flex-wrap">
-        <Button
-          variant="text"
-          icon={Play}
-          label="Slideshow"
-          disabled={empty}
-          onPress={() => router.navigate('/slideshow?cards=search')}
-        />
-        <Button
-          variant="text"
-          icon={Share}
-          label="Export"
-          disabled={empty}
-          onPress={() => router.navigate('/export?choice=search')}
-        />
+    <SearchFilters
+      value={form}
+      onChange={(next) => dispatch(searchChanged(next))}
+    />
+  )
+})
+
+function Results() {
+  const dispatch = useAppDispatch()
+  const { bottom } = useSafeAreaInsets()
+  const filter = useAppSelector(selectSearchFilter)
+  const results = useCardResults(filter)
+  const openCard = useOpenCard(filter)
+  const { data: deckSize } = useCardCountQuery(WHOLE_DECK)
+
+  const { total } = results
+  const count =
+    total === undefined || deckSize === undefined
+      ? null
+      : `${formatNumber(total)} of ${countOf(deckSize, 'card')}`
+  const header = useMemo(
+    () => (
+      <View className="gap-1 pb-0.5">
+        <Filters />
+        {count !== null && <ResultsBar count={count} empty={total === 0} />}
       </View>
-    </View>
+    ),
+    [count, total],
+  )
+  const empty = useMemo(
+    () =>
+      deckSize === 0 ? (
+        <EmptyDeck />
+      ) : (
+        <NoMatches onClear={() => dispatch(searchCleared())} />
+      ),
+    [deckSize, dispatch],
+  )
+
+  return (
+    <>
+      <CardGrid
+        results={results}
+        onPressCard={openCard}
+        bottomInset={bottom}
+        header={header}
+        empty={empty}
+      />
+      {count !== null && <CountAboveKeyboard count={count} />}
+    </>
   )
 }

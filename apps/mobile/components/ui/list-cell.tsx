@@ -1,5 +1,5 @@
-import { useLayoutEffect, useRef } from 'react'
 import { View, type ViewProps } from 'react-native'
+import { useLatest } from '@/hooks/use-latest'
 
 /**
  * A FlashList's `CellRendererComponent`. A layout can be reported after its cell
@@ -7,9 +7,6 @@ import { View, type ViewProps } from 'react-native'
  * index, so the report goes to the cell's latest handler.
  */
 export function ListCell({ onLayout, ...props }: ViewProps) {
-  const latest = useRef(onLayout)
-  useLayoutEffect(() => {
-    latest.current = onLayout
-  })
+  const latest = useLatest(onLayout)
   return <View {...props} onLayout={(event) => latest.current?.(event)} />
 }
