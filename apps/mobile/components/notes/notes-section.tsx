@@ -44,8 +44,10 @@ export function NotesSection({ cardId }: { cardId: string }) {
 
   return (
     <View className="gap-3">
-      <View className="-my-2 min-h-11 flex-row flex-wrap items-center justify-between">
-        <Text variant="heading">Notes</Text>
+      <View className="-my-2 flex-row flex-wrap items-center justify-between">
+        <Text variant="heading" className="py-2.5">
+          Notes
+        </Text>
         {ready && !fresh && (
           <Button
             variant="text"

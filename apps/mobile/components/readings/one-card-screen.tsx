@@ -91,7 +91,7 @@ export function OneCardScreen() {
       ) : (
         <View className="items-center gap-4">
           <Text variant="muted" className="text-center">
-            Take a breath, then draw one card from your deck.
+            Take a breath, then draw a card.
           </Text>
           <Button
             label="Draw"

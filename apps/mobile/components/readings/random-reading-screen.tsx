@@ -43,7 +43,7 @@ export function RandomReadingScreen() {
       <TextField
         label="Question"
         placeholder="What would you like to ask your cards?"
-        hint="Four cards are dealt face down, for you to turn one at a time."
+        hint="Four cards are dealt face down, to turn one by one."
         multiline
         autoFocus
         limit={TEXT_LIMITS.question}
