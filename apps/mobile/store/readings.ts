@@ -12,7 +12,7 @@ import { editReading, saveManualReading } from '@/data/reading-writes'
 import { api, watching, writing } from './api'
 
 // The first page is read at every keystroke, so it is small.
-const FIRST_PAGE: ReadingPage = { after: null, limit: 12 }
+export const FIRST_PAGE: ReadingPage = { after: null, limit: 12 }
 const LATER_PAGES = 100
 
 export const {
