@@ -2,7 +2,7 @@ import { type PayloadAction, createSlice } from '@reduxjs/toolkit'
 import { findCardIds } from '@/data/card-search'
 import type { CardFilter } from '@/lib/card-filter'
 import { shuffle } from '@/lib/draws'
-import type { AppThunk } from '.'
+import type { AppState, AppThunk } from '.'
 
 export function isAllowedInterval(seconds: number): boolean {
   return seconds >= 3 && seconds <= 30
@@ -42,7 +42,7 @@ export const slideshowSlice = createSlice({
 })
 
 export const { optionsChanged } = slideshowSlice.actions
-export const selectSlideshow = slideshowSlice.selectSlice
+export const selectSlideshow = (state: AppState) => state.slideshow
 
 export function startSlideshow(filter: CardFilter): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
