@@ -127,6 +127,11 @@ it.each([
     () => withDeck({ formatVersion: 2, records: 'elsewhere' }),
   ],
   [
+    'a backup that has lost its version',
+    /fault is at formatVersion/,
+    () => withDeck({ formatVersion: null }),
+  ],
+  [
     'half a deck.json',
     /deck\.json\) is damaged/,
     () => withDeckFile(files['deck.json'].subarray(0, 900)),

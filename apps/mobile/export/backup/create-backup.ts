@@ -108,7 +108,7 @@ async function writeParts(
   const deckBytes = deckFile(pictures.length, singly).length + ENTRY_OVERHEAD
   if (deckBytes > MAX_DECK_FILE_BYTES) {
     throw new UserError(
-      'Your notes and readings come to over 200 MB, which is more than a backup can hold. Export older readings to PDF and delete them, then try again.',
+      'Your notes and readings come to over 200 MB, which is more than a backup can hold. To keep a copy, turn on sync or export them to PDF.',
     )
   }
   const groups = splitIntoParts(pictures, partBytes - deckBytes)

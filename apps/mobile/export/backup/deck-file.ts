@@ -20,10 +20,8 @@ const FORMAT = 'tornleaf-backup'
 const FORMAT_VERSION = 1
 const RECORDS_BETWEEN_PAUSES = 1000
 
-const identitySchema = z.object({
-  format: z.literal(FORMAT),
-  formatVersion: z.int().positive(),
-})
+const formatSchema = z.object({ format: z.literal(FORMAT) })
+const versionSchema = z.object({ formatVersion: z.int().positive() })
 
 const contentSchema = z.object({
   createdAt: stampSchema,
@@ -61,9 +59,10 @@ export async function parseDeckFile(text: string): Promise<DeckFile> {
   const [notJson, json] = attempt((): unknown => JSON.parse(text))
   if (notJson) throw new Refusal('recordsDamaged')
 
-  const identity = identitySchema.safeParse(json)
-  if (!identity.success) throw new Refusal('otherZip')
-  if (identity.data.formatVersion > FORMAT_VERSION)
+  if (!formatSchema.safeParse(json).success) throw new Refusal('otherZip')
+  const version = versionSchema.safeParse(json)
+  if (!version.success) throw faultAt(version.error)
+  if (version.data.formatVersion > FORMAT_VERSION)
     throw new Refusal('newerFormat')
 
   const content = contentSchema.safeParse(json)
