@@ -13,8 +13,6 @@ import { countOf, formatBytes } from '@/lib/wording'
 import { PictureProblems } from './picture-problems'
 import { describeCounts } from './wording'
 
-const READY = 'Your backup is ready'
-
 export function BackupScreen() {
   const { state, create, cancel, share } = useBackup()
   const backup = state.status === 'done' ? state.result : null
@@ -55,13 +53,17 @@ function ReadyBackup({
   problems,
   share,
 }: Backup & Pick<ReturnType<typeof useBackup>, 'share'>) {
-  useAnnouncement(READY)
+  const title =
+    problems.length > 0
+      ? `Your backup is ready, but lacks ${countOf(problems.length, 'picture')}`
+      : 'Your backup is ready'
+  useAnnouncement(title)
   const inParts = parts.length > 1
   return (
     <>
       <Panel className="gap-3">
         <View className="gap-1">
-          <Text variant="heading">{READY}</Text>
+          <Text variant="heading">{title}</Text>
           <Text>{describeCounts(counts) || 'Your deck is empty.'}</Text>
           <Text variant="muted">
             {inParts
@@ -87,8 +89,7 @@ function ReadyBackup({
       {problems.length > 0 && (
         <Notice
           tone="warning"
-          title={`This backup lacks ${countOf(problems.length, 'picture')}`}
-          message="Everything else about the cards below is in it. Keep your earlier backups too, as they may have what is lacking."
+          message="Each card below is in the backup without its picture. Keep your earlier backups too, as they may have it."
         />
       )}
     </>

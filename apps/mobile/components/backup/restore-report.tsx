@@ -22,6 +22,7 @@ export function RestoreReport(restored: Restored) {
     Added: describeCounts(restored.added) || 'Nothing',
     Updated: describeCounts(restored.updated) || 'Nothing',
     'Left alone': describeCounts(restored.leftAlone) || 'Nothing',
+    'Not restored': ifAny(restored.problems.length, 'picture'),
     'Filled in': ifAny(restored.picturesMended, 'picture'),
     'Brought back': ifAny(restored.broughtBack, 'item'),
     'Moved to Recently deleted': ifAny(restored.deleted, 'item'),

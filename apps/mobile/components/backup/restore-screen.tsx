@@ -42,7 +42,7 @@ export function RestoreScreen() {
           <Notice
             tone="warning"
             title={`Still to come: ${listOf(partsToCome.map((part) => `part ${part}`))}`}
-            message="The rest of your pictures are there. Parts can be restored in any order, and part 1 has no number in its name."
+            message="Restore every part, in any order, to get all your pictures. Part 1 is the file without “part” in its name."
           />
         )}
         {complete && (
