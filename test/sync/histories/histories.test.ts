@@ -1,8 +1,7 @@
 import { DAY_MS } from '@tornleaf/schemas'
-import { sortBy } from 'es-toolkit'
 import fc from 'fast-check'
 import { removeTestDevices } from '../../stand-ins/test-device'
-import { isLive, keyOf } from './oracle'
+import { isLive } from './oracle'
 import { histories } from './steps'
 import { openWorld } from './world'
 
@@ -22,21 +21,17 @@ async function expectSamePictures({ devices, oracle }) {
 
 async function live(history) {
   const world = await openWorld()
-  const { devices, oracle, run, settle } = world
+  const { oracle, run, settle } = world
   for (const step of history) await run(step)
   await settle()
   oracle.expectAllEqual()
   oracle.expectNothingLost()
   await expectSamePictures(world)
 
-  // Once every copy has purged, not even what is hidden may differ.
   await run({ type: 'wait', device: 0, ms: 100 * DAY_MS })
   await run({ type: 'sweep', device: 0 })
   await settle()
-  const [first, ...others] = await Promise.all(
-    devices.map(async ({ records }) => sortBy(await records(), [keyOf])),
-  )
-  expect(others).toEqual([first, first])
+  oracle.expectEvenHiddenEqual()
   await expectSamePictures(world)
   return oracle.seen
 }

@@ -46,6 +46,7 @@ function demand(holds, rule, record) {
 
 export function createOracle() {
   const lastWritten = new Map()
+  const everWritten = new Map()
   const givenUp = new Set()
   const everPurged = new Set()
   const decks = new Map()
@@ -55,7 +56,14 @@ export function createOracle() {
   function checkChange(device, before, after, deck, now) {
     const key = keyOf(before)
     if (!after) {
-      demand(wentWithOwners(before, deck, isPurged), 'Vanished', before)
+      // One sync can pull a later version and purge that.
+      const dropped = [...everWritten.values()].filter(
+        (version) =>
+          keyOf(version) === key &&
+          rankOf(version) >= rankOf(before) &&
+          wentWithOwners(version, deck, isPurged),
+      )
+      demand(dropped.length > 0, 'Vanished', before)
       givenUp.add(key + rankOf(before))
       return
     }
@@ -87,6 +95,7 @@ export function createOracle() {
           const first = deletionSeenAt.get(device + key) ?? now
           deletionSeenAt.set(device + key, Math.min(first, now))
         }
+        everWritten.set(key + rankOf(record), record)
         const last = lastWritten.get(key)
         if (last && rankOf(record) <= rankOf(last)) continue
         const edited = earlier.get(key)
@@ -101,13 +110,26 @@ export function createOracle() {
       for (const other of others) expect(other).toEqual(first)
     },
 
+    /** For when every copy has purged. One may keep the tombstone of a note that was edited elsewhere and purged there. */
+    expectEvenHiddenEqual() {
+      const [first, ...others] = [...decks.values()].map((deck) =>
+        Object.fromEntries(
+          [...deck].filter(
+            ([key, record]) =>
+              !isPurged(record) ||
+              !wentWithOwners(lastWritten.get(key), deck, isPurged),
+          ),
+        ),
+      )
+      for (const other of others) expect(other).toEqual(first)
+    },
+
     /** The last version ever written of each record is everywhere, unless a rightful purge dropped it. */
     expectNothingLost() {
       for (const [key, last] of lastWritten) {
         if (givenUp.has(key + rankOf(last))) continue
         for (const deck of decks.values()) {
           if (isLive(last)) {
-            // A device can pull a record and purge it within one sync.
             if (!wentWithOwners(last, deck, (owner) => !isLive(owner)))
               expect(deck.get(key)).toEqual(last)
           } else

@@ -42,6 +42,7 @@ export const histories = fc.array(
         step(6, 'restoreServer', { which }),
       ),
     }),
+    step(2, 'editAgainDuringPush', { which }),
     step(2, 'loseOrRegainConnection'),
     step(1, 'purgeWithSyncOff'),
     step(3, 'setClock', {

@@ -66,6 +66,11 @@ export async function openWorld() {
         await observe(step.device)
         await run({ ...step.meanwhile, device: step.device })
       }),
+    async editAgainDuringPush(_, { device, which }) {
+      const edit = { type: 'edit', device, which }
+      await run(edit)
+      await run({ type: 'busySync', device, atCall: 0, meanwhile: edit })
+    },
     loseOrRegainConnection({ line: { switches } }) {
       switches.failure = switches.failure ? null : 'offline'
     },
