@@ -1,26 +1,21 @@
 import type { IncomingMessage } from 'node:http'
 import { text } from 'node:stream/consumers'
+import { mapValues } from 'es-toolkit'
 import { chromium, type Browser } from 'playwright-core'
 import { z } from 'zod'
+import type { Paper } from '@/lib/services'
 import type { Addresses } from './addresses'
 import { chromiumOptions } from './chromium'
 import { listen, type Stop } from './listen'
 
-const pointsAsInches = z.coerce
-  .number()
-  .nonnegative()
-  .transform((points) => `${points / 72}in`)
-const paperSchema = z.object({
-  width: pointsAsInches,
-  height: pointsAsInches,
-  margin: pointsAsInches,
-})
+const points = z.coerce.number().nonnegative()
+const paperSchema = z.object({ width: points, height: points, margin: points })
 
-async function print(
-  browser: Browser,
-  html: string,
-  { width, height, margin }: z.output<typeof paperSchema>,
-) {
+export async function printHtml(browser: Browser, html: string, paper: Paper) {
+  const { width, height, margin } = mapValues(
+    paper,
+    (length) => `${length / 72}in`,
+  )
   // As on a phone, the page can load nothing.
   const page = await browser.newPage({
     javaScriptEnabled: false,
@@ -52,7 +47,7 @@ export async function startPrintHelper({
     const paper = paperSchema.parse(Object.fromEntries(searchParams))
     const html = await text(request)
     browser ??= chromium.launch(chromiumOptions())
-    return print(await browser, html, paper)
+    return printHtml(await browser, html, paper)
   }
 
   const stopListening = await listen(printHelper.port, (request, response) => {
