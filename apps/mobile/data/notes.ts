@@ -1,12 +1,12 @@
 import { NOTE_SOURCES, type Payload, tidyText } from '@tornleaf/schemas'
-import { and, count, desc, eq } from 'drizzle-orm'
+import { and, count, desc, eq, inArray, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Db, Transaction } from './database'
 import { type DraftSlot, putDraft, readDraft } from './drafts'
 import { editRecord, saveRecord } from './edits'
 import { isLive } from './sql'
 import type { Storage } from './storage'
-import { notes } from './tables'
+import { drafts, notes, tombstones } from './tables'
 
 const noteSchema = z.object({
   id: z.string(),
@@ -30,8 +30,17 @@ const openNotesSchema = z
   .array(openNoteSchema)
   .transform((open) => open.filter(isChanged))
 
+const OPEN_NOTES = 'notes/'
+
 export function openNotesOf(cardId: string): DraftSlot<OpenNote[]> {
-  return { key: `notes/${cardId}`, schema: openNotesSchema }
+  return { key: OPEN_NOTES + cardId, schema: openNotesSchema }
+}
+
+export async function dropOpenNotesOfPurgedCards(db: Db): Promise<void> {
+  const keys = db
+    .select({ key: sql`${OPEN_NOTES} || ${tombstones.id}` })
+    .from(tombstones)
+  await db.delete(drafts).where(inArray(drafts.key, keys))
 }
 
 export function selectNotes(db: Db) {

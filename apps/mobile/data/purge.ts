@@ -7,6 +7,7 @@ import { and, eq, inArray, lte } from 'drizzle-orm'
 import { noop } from 'es-toolkit/function'
 import type { Db, Transaction } from './database'
 import { releaseUnnamedOriginals, sweepFiles } from './file-sweep'
+import { dropOpenNotesOfPurgedCards } from './notes'
 import { notesOfDeletedCards } from './notes-of-deleted-cards'
 import { RECORD_TABLES, selectRecords } from './record-reads'
 import { putRecords } from './record-writes'
@@ -59,6 +60,7 @@ export async function purge(storage: Storage): Promise<void> {
     async (tx) => {
       const count = await stripDueTombstones(tx)
       await dropHiddenNotes(tx.db)
+      await dropOpenNotesOfPurgedCards(tx.db)
       await dropImagesOfPurgedCards(tx.db)
       return count
     },

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto'
+import { DAY_MS } from '@tornleaf/schemas'
 import { deleteRecord } from '@/data/deletion'
 import { keepDraft } from '@/data/drafts'
 import { findNotes, openNotesOf, saveNote } from '@/data/notes'
+import { purge } from '@/data/purge'
 import { removeTestDecks } from '../../../../test/stand-ins/test-deck'
 import { openReadingDeck } from './reading-deck'
 
@@ -71,4 +73,17 @@ test('an edit brings back a note that was deleted while it was open, under its o
   await deleteRecord(storage, { entity: 'note', id: note.id })
   await saveNote(storage, { note, text: 'second' })
   expect(await deck.notesOn(cardId)).toEqual([{ ...note, text: 'second' }])
+})
+
+test('a half-written note waits with its deleted card, and is wiped with it', async () => {
+  const open = [{ note: blank(), typed: 'private' }]
+  const slots = deck.ids.map(openNotesOf)
+  for (const slot of slots) await keepDraft(storage, slot, open)
+  await deleteRecord(storage, { entity: 'card', id: cardId })
+  await purge(storage)
+  expect(await Promise.all(slots.map(deck.draftIn))).toEqual([open, open])
+
+  deck.services.clock.advance(31 * DAY_MS)
+  await purge(storage)
+  expect(await Promise.all(slots.map(deck.draftIn))).toEqual([null, open])
 })
