@@ -32,7 +32,12 @@ export function CardBack({ ready, number }: Props) {
       )}
       style={{ aspectRatio: CARD_ASPECT }}
     >
-      <Svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        style={StyleSheet.absoluteFill}
+      >
         {(number ? HILLS : [...SUN, ...HILLS]).map((points) => (
           <Polygon
             key={points}

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text'
 import { useAction } from '@/hooks/use-action'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import type { Draft } from '@/hooks/use-draft'
+import { cn } from '@/lib/cn'
 import { problemWith } from '@/lib/reading-forms'
 import { nameInReading } from '@/lib/reading-wording'
 import { countTurned, nextToTurn, turnCard, writeOnCard } from '@/lib/turning'
@@ -28,6 +29,8 @@ export const HEADER = {
   backTo: '/four-card',
 } as const
 
+const SIDE_BY_SIDE_FROM = 600
+
 interface Props {
   reading: ReadingInProgress
   draft: Draft<ReadingInProgress>
@@ -35,7 +38,8 @@ interface Props {
 
 export function DealtReading({ reading, draft }: Props) {
   const router = useRouter()
-  const { height } = useWindowDimensions()
+  const { width, height } = useWindowDimensions()
+  const beside = width >= SIDE_BY_SIDE_FROM
   const [saveReading] = useSaveReadingInProgressMutation()
   const [shown, setShown] = useState(countTurned(reading) - 1)
   const position = reading.positions[shown]
@@ -67,7 +71,7 @@ export function DealtReading({ reading, draft }: Props) {
     >
       <Text variant="statement">{reading.question}</Text>
       <Notice tone="warning" message={draft.warning} />
-      <View className="w-full max-w-lg flex-row gap-2.5 self-center">
+      <View className="flex-row gap-2.5">
         {reading.positions.map(({ cardId, revealed }, index) => (
           <DealtCard
             key={cardId}
@@ -83,12 +87,11 @@ export function DealtReading({ reading, draft }: Props) {
         ))}
       </View>
       {position ? (
-        // Side by side where there is room, as on a tablet.
-        <View className="flex-row flex-wrap gap-4">
-          <View className="shrink grow basis-56">
-            <LargeFace of={card} maxHeight={Math.max(200, height * 0.34)} />
+        <View className={cn('gap-4', beside && 'flex-row')}>
+          <View className={cn(beside && 'w-[200px]')}>
+            <LargeFace of={card} maxHeight={beside ? 320 : height * 0.33} />
           </View>
-          <View className="shrink grow-[4] basis-80 gap-4">
+          <View className={cn('gap-4', beside && 'flex-1')}>
             <NoteField
               key={shown}
               {...noteLabels(shown, card)}
