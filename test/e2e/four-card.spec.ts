@@ -238,3 +238,26 @@ test('A reading can be finished after one of only four cards is deleted', async 
     entries(page).filter({ hasText: 'Deleted card: Sun Dog' }),
   ).toContainText('Still here')
 })
+
+for (const [title, reducedMotion] of [
+  ['A card shows its face only once it has turned', 'no-preference'],
+  ['With reduced motion a card shows its face at once', 'reduce'],
+] as const) {
+  test(title, async ({ page }) => {
+    await page.emulateMedia({ reducedMotion })
+    await page.clock.install({ time: '2031-03-04T12:00' })
+    await openDeck(page, 4)
+    await deal(page, QUESTION)
+    await page.clock.pauseAt('2031-03-04T13:00')
+    await turn(page, 1)
+    const showsFace = () =>
+      control(page, 'Card 1')
+        .locator('img')
+        .evaluate((face) => face.checkVisibility({ opacityProperty: true }))
+
+    await page.clock.runFor(150)
+    expect(await showsFace()).toBe(reducedMotion === 'reduce')
+    await page.clock.runFor(400)
+    expect(await showsFace()).toBe(true)
+  })
+}

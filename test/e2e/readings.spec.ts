@@ -7,6 +7,7 @@ import {
   openSample,
   test,
 } from './support'
+import { pairDevices } from './support/pairing'
 import {
   answer,
   deleteOpenCard,
@@ -136,4 +137,37 @@ test('A saved reading keeps the name and note of a card after its purge', async 
   await page.goto(reading)
   await expect(entries(page).first()).toContainText(kept)
   await expectAccessible(page)
+})
+
+test('An edit that syncs in neither disturbs the typing nor is undone by Save', async ({
+  page: here,
+  secondPage: there,
+  browserErrors,
+}) => {
+  // A picture can be asked for before its upload has ended.
+  browserErrors.allow(/404.*\/images\//)
+  await openSample(here, DECK)
+  await saveRandomReading(here, QUESTION)
+  await pairDevices(here, there)
+  for (const page of [here, there]) {
+    await goToDeck(page)
+    await control(page, 'Readings').click()
+    await listedReadings(page).click()
+    await control(page, 'Edit').click()
+  }
+
+  await field(here, 'Overall note').pressSequentially('Slow ')
+  await field(there, 'Question').fill('What do I need?')
+  await field(there, 'Note for card 1').fill('A better thought')
+  await control(there, 'Save').click()
+  // Reading Detail lies under the form.
+  await expect(here.getByText('What do I need?')).toBeAttached({
+    timeout: 60_000,
+  })
+  await here.keyboard.type('down')
+  await control(here, 'Save').click()
+
+  await expect(entries(here).first()).toContainText('A better thought')
+  await expect(shownText(here, 'What do I need?')).toBeVisible()
+  await expect(shownText(here, 'Slow down')).toBeVisible()
 })
