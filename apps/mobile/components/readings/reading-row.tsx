@@ -10,8 +10,11 @@ import { SmallFace } from './card-face'
 
 export const ReadingRow = memo(function ReadingRow({
   reading: { entity, id, day, question, cards },
+  onPick,
 }: {
   reading: ListedReading
+  /** In place of opening the reading. */
+  onPick?: (id: string) => void
 }) {
   const router = useRouter()
   const caption = `${useDates().formatDay(day, 'short')} · ${KIND_NAMES[entity]}`
@@ -19,13 +22,13 @@ export const ReadingRow = memo(function ReadingRow({
   const title = oneCard ? cards.map(nameInReading).join() : question
   return (
     <Pressable
-      role="link"
+      role={onPick ? 'button' : 'link'}
       aria-label={`${title}, ${caption}`}
       className={cn(
         'mb-3 gap-3 rounded-xl border border-border bg-card p-3.5 active:bg-muted',
         oneCard && 'flex-row-reverse items-center',
       )}
-      onPress={() => router.navigate(`/readings/${id}`)}
+      onPress={() => (onPick ? onPick(id) : router.navigate(`/readings/${id}`))}
     >
       <View className={cn('gap-0.5', oneCard && 'flex-1')}>
         <Text variant="caption">{caption}</Text>

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list'
+import Search from 'lucide-react-native/icons/search'
+import { useMemo, useState } from 'react'
+import { View } from 'react-native'
+import { ReadingRow } from '@/components/readings/reading-row'
+import { Dialog } from '@/components/ui/dialog'
+import { ErrorState } from '@/components/ui/error-state'
+import { Loading } from '@/components/ui/loading'
+import { Notice } from '@/components/ui/notice'
+import { TextField } from '@/components/ui/text-field'
+import { useLoadMore } from '@/hooks/use-load-more'
+import { useReadingPagesInfiniteQuery } from '@/store/readings'
+
+interface Props {
+  visible: boolean
+  onPick: (readingId: string) => void
+  onClose: () => void
+}
+
+export function ReadingPicker({ onPick, ...dialog }: Props) {
+  return (
+    <Dialog fill title="Choose a reading" {...dialog}>
+      <PickableReadings onPick={onPick} />
+    </Dialog>
+  )
+}
+
+function PickableReadings({ onPick }: Pick<Props, 'onPick'>) {
+  const [words, setWords] = useState('')
+  const query = useReadingPagesInfiniteQuery({
+    words: words.trim(),
+    from: null,
+    to: null,
+  })
+  const readings = useMemo(() => query.data?.pages.flat() ?? [], [query.data])
+  const loadMore = useLoadMore(readings, query)
+  return (
+    <>
+      <View className="px-4 pb-3">
+        <TextField
+          label="Search readings"
+          icon={Search}
+          autoCorrect={false}
+          value={words}
+          onChangeText={setWords}
+        />
+      </View>
+      <FlashList
+        data={readings}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ReadingRow reading={item} onPick={onPick} />}
+        onEndReached={loadMore}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+        ListEmptyComponent={
+          query.error ? (
+            <ErrorState error={query.error} onRetry={query.refetch} />
+          ) : query.data ? (
+            <Notice message="No readings match. Try fewer words." />
+          ) : (
+            <Loading />
+          )
+        }
+      />
+    </>
+  )
+}
