@@ -52,6 +52,17 @@ export function ExportScreen({ initialChoice, initialReadingId }: Props) {
             onCancel={pdf.cancel}
             cancelledMessage="Cancelled. No PDF was made."
           />
+          {choice === 'reading' && data.readings > 0 && !running ? (
+            <Button
+              variant="outline"
+              label={
+                data.reading ? 'Choose another reading' : 'Choose a reading'
+              }
+              onPress={() => setPicking(true)}
+            />
+          ) : (
+            <Notice message={whyEmpty} />
+          )}
           {!running && (
             <Button
               label="Create PDF"
@@ -72,15 +83,6 @@ export function ExportScreen({ initialChoice, initialReadingId }: Props) {
         disabled={running}
         onChoose={setChoice}
       />
-      <Notice message={whyEmpty} />
-      {choice === 'reading' && data.readings > 0 && (
-        <Button
-          variant="outline"
-          label={data.reading ? 'Choose another reading' : 'Choose a reading'}
-          disabled={running}
-          onPress={() => setPicking(true)}
-        />
-      )}
       <ReadyPdf {...pdf} />
       <ReadingPicker
         visible={picking}
