@@ -119,8 +119,9 @@ it('leaves no part behind when it is cancelled or the disk fills', async () => {
   expect(zipsLeft(deck)).toEqual([])
 })
 
-it('counts the pictures up to the last', async () => {
+it('counts the pictures up to the last, even when one is left out', async () => {
   const deck = await openFilledDeck()
+  await deck.damage(deck.sun)
   const report = jest.fn()
   await createBackup(deck.storage, { ...UNWATCHED, report })
   const counted = report.mock.calls.map(([{ done }]) => done)

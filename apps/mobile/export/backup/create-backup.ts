@@ -156,8 +156,9 @@ export async function createBackup(
   const step = countSteps(control, { pictures: held.length, stepsEach: 2 })
   const conditions = new Map<string, FileCondition | null>()
   for (const { sha256 } of held) {
-    conditions.set(sha256, await checkOriginal(storage, sha256))
-    step()
+    const condition = await checkOriginal(storage, sha256)
+    conditions.set(sha256, condition)
+    step(condition === 'whole' ? 1 : 2)
   }
 
   // Sync or a purge could otherwise remove an original before its turn comes.
