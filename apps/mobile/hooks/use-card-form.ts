@@ -3,12 +3,7 @@ import { useEffect, useMemo } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import type { CardDetails } from '@/data/card-writes'
 import { cardFormSchema, changedFields, formValuesOf } from '@/lib/card-form'
-import {
-  type CardDraft,
-  type FormId,
-  discardCardDraft,
-  keepTyped,
-} from '@/store/card-drafts'
+import { type CardDraft, type FormId, keepTyped } from '@/store/card-drafts'
 import { useDates } from './use-dates'
 import { useAppDispatch } from './use-store'
 
@@ -61,7 +56,6 @@ export function useCardForm(
     ...form,
     changed,
     readDetails,
-    discardDraft: () => dispatch(discardCardDraft(formId)),
   }
 }
 

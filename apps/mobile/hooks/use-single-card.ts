@@ -64,7 +64,6 @@ export function useSingleCard<Saved>({
     if (!details) return
     const result = await store(details, newest.current)
     saved.current = true
-    await form.discardDraft()
     onSaved(result)
   })
 

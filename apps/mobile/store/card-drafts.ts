@@ -1,7 +1,8 @@
 import { SUITS } from '@tornleaf/schemas'
 import { noop } from 'es-toolkit/function'
 import { z } from 'zod'
-import { type DraftSlot, keepDraft, readDraft } from '@/data/drafts'
+import type { Transaction } from '@/data/database'
+import { type DraftSlot, keepDraft, putDraft, readDraft } from '@/data/drafts'
 import type { CardFormValues } from '@/lib/card-form'
 import type { PickedFile } from '@/lib/services'
 import type { AppThunk } from '.'
@@ -65,12 +66,13 @@ export const keepTyped = (formId: FormId, typed: CardDraft['typed']) =>
 
 export const findOpenPicker = () => read(OPEN_PICKER)
 
-export function discardCardDraft(formId: FormId): AppThunk<Promise<unknown>> {
-  return (dispatch) =>
-    Promise.all([
-      dispatch(keep(typedIn(formId), null)),
-      dispatch(keep(OPEN_PICKER, null)),
-    ])
+export function discardCardDraft(formId: FormId): AppThunk<Promise<void>> {
+  async function discard({ db }: Transaction) {
+    await putDraft(db, typedIn(formId), null)
+    await putDraft(db, OPEN_PICKER, null)
+  }
+  return (_dispatch, _getState, { storage }) =>
+    storage.write(discard, { quiet: true }).catch(noop)
 }
 
 /** Android may end the app behind a picker, so the next start is told which form it was for. */
