@@ -10,6 +10,9 @@ import { services } from './services'
 import { serveStoredFiles } from './stand-ins/stored-files'
 import { rememberAccess } from './stand-ins/system-settings'
 
+// For the console, and for benchmarks that time the bare services beside the app.
+Object.assign(globalThis, { services })
+
 function App() {
   return <Root services={services} />
 }
