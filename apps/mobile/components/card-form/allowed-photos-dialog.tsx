@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { xor } from 'es-toolkit/array'
 import { Image } from 'expo-image'
 import Check from 'lucide-react-native/icons/check'
@@ -11,7 +10,7 @@ import { Dialog } from '@/components/ui/dialog'
 import { EmptyState } from '@/components/ui/empty-state'
 import { ErrorState } from '@/components/ui/error-state'
 import { Icon } from '@/components/ui/icon'
-import { ListCell } from '@/components/ui/list-cell'
+import { List } from '@/components/ui/list'
 import { Loading } from '@/components/ui/loading'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
@@ -135,14 +134,11 @@ export function AllowedPhotosDialog({
       </View>
       <Notice tone="error" message={allowMore.error} className="mx-4" />
       <View className="flex-1 px-3">
-        <FlashList
+        <List
           data={photos}
           extraData={chosenIds}
           numColumns={width < 600 ? 3 : 5}
           keyExtractor={({ id }) => id}
-          // Newly allowed photos come first, and must come into sight.
-          maintainVisibleContentPosition={{ disabled: true }}
-          CellRendererComponent={ListCell}
           renderItem={({ item: photo }) => (
             <PhotoTile
               photo={photo}

@@ -1,8 +1,8 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import type { ListRenderItem } from '@shopify/flash-list'
 import { type ReactNode, memo, useCallback } from 'react'
 import { View, useWindowDimensions } from 'react-native'
 import { ErrorState } from '@/components/ui/error-state'
-import { ListCell } from '@/components/ui/list-cell'
+import { List } from '@/components/ui/list'
 import { Loading } from '@/components/ui/loading'
 import type { Card } from '@/data/card-reads'
 import type { CardResults } from '@/hooks/use-card-results'
@@ -14,8 +14,6 @@ const EDGE = 10
 const GAP = 12
 // About a row. Each tile drawn out of sight delays a search's results.
 const DRAWN_BEYOND_SCREEN = 200
-// Left on, the list jumps when a search is cleared.
-const NO_ANCHORING = { disabled: true }
 
 function columnsFor(width: number, fontScale: number): number {
   const narrowestTile = (width < 600 ? 100 : 124) * Math.max(1, fontScale)
@@ -77,17 +75,14 @@ export const CardGrid = memo(function CardGrid({
 
   return (
     <View className="flex-1" onLayout={onLayout}>
-      <FlashList
+      <List
         data={cards}
         keyExtractor={idOf}
-        CellRendererComponent={ListCell}
         renderItem={renderTile}
         numColumns={columnsFor((size ?? window).width, window.fontScale)}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         drawDistance={DRAWN_BEYOND_SCREEN}
-        maintainVisibleContentPosition={NO_ANCHORING}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{
           paddingHorizontal: EDGE,

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import Search from 'lucide-react-native/icons/search'
 import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { ReadingRow } from '@/components/readings/reading-row'
 import { Dialog } from '@/components/ui/dialog'
 import { ErrorState } from '@/components/ui/error-state'
+import { List } from '@/components/ui/list'
 import { Loading } from '@/components/ui/loading'
 import { Notice } from '@/components/ui/notice'
 import { TextField } from '@/components/ui/text-field'
@@ -45,13 +45,11 @@ function PickableReadings({ onPick }: Pick<Props, 'onPick'>) {
           onChangeText={setWords}
         />
       </View>
-      <FlashList
+      <List
         data={readings}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ReadingRow reading={item} onPick={onPick} />}
         onEndReached={loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16 }}
         ListEmptyComponent={
           query.error ? (

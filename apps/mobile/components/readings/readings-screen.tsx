@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import type { ListRenderItem } from '@shopify/flash-list'
 import { useRouter } from 'expo-router'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Search from 'lucide-react-native/icons/search'
@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button'
 import { DateRangeFields } from '@/components/ui/date-range-fields'
 import { EmptyState } from '@/components/ui/empty-state'
 import { ErrorState } from '@/components/ui/error-state'
-import { ListCell } from '@/components/ui/list-cell'
+import { List } from '@/components/ui/list'
 import { Loading } from '@/components/ui/loading'
 import { Screen } from '@/components/ui/screen'
 import { TextField } from '@/components/ui/text-field'
@@ -19,9 +19,6 @@ import { useLoadMore } from '@/hooks/use-load-more'
 import { EMPTY_RANGE } from '@/lib/date-range'
 import { useReadingPagesInfiniteQuery } from '@/store/readings'
 import { ReadingRow } from './reading-row'
-
-// Left on, the list jumps when a search is cleared.
-const NO_ANCHORING = { disabled: true }
 
 const idOf = ({ id }: ListedReading) => id
 const kindOf = ({ entity }: ListedReading) => entity
@@ -65,15 +62,12 @@ export function ReadingsScreen() {
 
   return (
     <Screen title="Readings">
-      <FlashList
+      <List
         data={readings}
         keyExtractor={idOf}
         getItemType={kindOf}
-        CellRendererComponent={ListCell}
         renderItem={renderRow}
         onEndReached={loadMore}
-        maintainVisibleContentPosition={NO_ANCHORING}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom }}
         ListHeaderComponent={

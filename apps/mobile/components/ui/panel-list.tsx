@@ -1,7 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list'
+import type { FlashListProps } from '@shopify/flash-list'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { ListCell } from './list-cell'
+import { List } from './list'
 
 function Gap() {
   return <View className="h-3" />
@@ -11,11 +11,8 @@ function Gap() {
 export function PanelList<Item>(props: FlashListProps<Item>) {
   const { bottom } = useSafeAreaInsets()
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <List
       ItemSeparatorComponent={Gap}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: 16,
         paddingTop: 4,
