@@ -1,6 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import { noop } from 'es-toolkit/function'
-import { Mutex } from 'es-toolkit/promise'
+import { createQueue } from '@/lib/queue'
 import { createEmitter } from '@/lib/emitter'
 import type { Clock, SqliteConnection, SqlValue } from '@/lib/services'
 
@@ -21,20 +21,6 @@ export interface Database {
   ) => Promise<T>
   onCommit: (listener: () => void) => () => void
   close: () => Promise<void>
-}
-
-export type Queue = <T>(work: () => Promise<T>) => Promise<T>
-
-export function createQueue(): Queue {
-  const mutex = new Mutex()
-  return async (work) => {
-    await mutex.acquire()
-    try {
-      return await work()
-    } finally {
-      mutex.release()
-    }
-  }
 }
 
 export function createDatabase(

@@ -1,12 +1,8 @@
 import { noop } from 'es-toolkit/function'
 import { DISK_FULL, UserError, isDiskFull } from '@/lib/errors'
+import { type Queue, createQueue } from '@/lib/queue'
 import type { Services, SqliteConnection } from '@/lib/services'
-import {
-  type Database,
-  type Queue,
-  createDatabase,
-  createQueue,
-} from './database'
+import { type Database, createDatabase } from './database'
 import { sweepFiles } from './file-sweep'
 import { migrate } from './migrations'
 import { syncState } from './tables'

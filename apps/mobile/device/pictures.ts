@@ -1,7 +1,7 @@
-import { Mutex } from 'es-toolkit/promise'
 import { Image, type ImageRef } from 'expo-image'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { Image as HeaderReader } from 'react-native'
+import { createQueue } from '@/lib/queue'
 import type { Files, Pictures, ScaledCopyOptions, Size } from '@/lib/services'
 import type { Temporaries } from './temporaries'
 
@@ -43,12 +43,8 @@ export function createPictures(
   files: Files,
   temporaries: Temporaries,
 ): Pictures {
-  const decoder = new Mutex()
-
-  async function oneAtATime<Result>(work: () => Promise<Result>) {
-    await decoder.acquire()
-    return work().finally(() => decoder.release())
-  }
+  // A decoded picture can take hundreds of megabytes.
+  const oneAtATime = createQueue()
 
   function holding<Reference extends { release: () => void }, Result>(
     reference: Reference,

@@ -1,7 +1,7 @@
-import { createQueue } from '@/data/database'
 import { readWholeFile } from '@/data/stored-files'
 import { discardTemporary, incomingFile } from '@/data/temporary-files'
 import { UserError } from '@/lib/errors'
+import { createQueue } from '@/lib/queue'
 import { JobCancelled, stopIfCancelled } from '@/lib/long-job'
 import type { Bytes, Paper, Services } from '@/lib/services'
 
