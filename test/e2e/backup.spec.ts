@@ -8,23 +8,19 @@ import {
   expect,
   expectAccessible,
   goToDeck,
+  hashesOfOriginals,
   listStoredFiles,
   makePicture,
   openSample,
-  readStoredFile,
+  openSettings,
   sha256,
   sharedFile,
   test,
+  tile,
 } from './support'
 
-async function openFromSettings(page: Page, row: RegExp) {
-  await goToDeck(page)
-  await control(page, 'Settings').click()
-  await control(page, row).click()
-}
-
 async function backUp(page: Page) {
-  await openFromSettings(page, /^Create backup/)
+  await openSettings(page, 'Create backup')
   await page.waitForURL('/settings/backup')
   return sharedFile(page, () => control(page, 'Create backup').click())
 }
@@ -36,15 +32,6 @@ function restore(page: Page, buffer: Buffer, button = 'Choose a backup') {
 
 const reported = (page: Page, label: string) =>
   page.getByRole('listitem').filter({ hasText: label })
-
-const tile = (page: Page, name: string) => control(page, RegExp(`^${name}, `))
-
-async function hashesOfOriginals(page: Page) {
-  const paths = await listStoredFiles(page, 'documents/originals')
-  return Promise.all(
-    paths.map(async (path) => sha256(await readStoredFile(page, path))),
-  )
-}
 
 test('A backup gives an empty install the same deck, and restoring it twice changes nothing', async ({
   page,
@@ -124,7 +111,7 @@ test('A card deleted since the backup comes back only on request, even after the
     .poll(() => listStoredFiles(page, 'documents/originals'))
     .toHaveLength(1)
 
-  await openFromSettings(page, /^Restore from a backup/)
+  await openSettings(page, 'Restore from a backup')
   await restore(page, buffer)
   await expect(dialog).toContainText('Bring back 1 deleted item?')
   await expect(dialog).toContainText('“Sun”')
@@ -173,7 +160,7 @@ test('A damaged original is named before sharing and after restoring, and an ear
   await control(secondPage, 'See your deck').click()
   await expect(tile(secondPage, 'Sun')).toContainText('Image missing')
 
-  await openFromSettings(secondPage, /^Restore from a backup/)
+  await openSettings(secondPage, 'Restore from a backup')
   await restore(secondPage, earlier.buffer)
   await expect(reported(secondPage, 'Filled in')).toContainText('1 picture')
   await control(secondPage, 'See your deck').click()

@@ -13,13 +13,11 @@ import {
   removeStoredFile,
   sha256,
   sharedFile,
+  storedPathOf,
   test,
-  type Picture,
 } from './support'
 
 const ORIGINALS = 'documents/originals'
-const storedPathOf = ({ buffer }: Picture) =>
-  `${ORIGINALS}/${sha256(buffer)}.jpg`
 
 test('Acceptance check 2: re-saving keeps image quality', async ({ page }) => {
   const picture = await makePicture({ width: 3000, height: 4000 })

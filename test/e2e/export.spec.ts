@@ -9,6 +9,7 @@ import {
   listStoredFiles,
   makePicture,
   openSample,
+  openSettings,
   readStoredFile,
   sha256,
   sharedFile,
@@ -17,12 +18,6 @@ import {
 import { pictureSizesOf, readPdf, textsOf } from './support/pdf'
 
 const choice = (page: Page, name: string) => page.getByRole('radio', { name })
-
-async function openExport(page: Page) {
-  await goToDeck(page)
-  await control(page, 'Settings').click()
-  await control(page, 'Export').click()
-}
 
 async function createPdf(page: Page) {
   const { name, buffer } = await sharedFile(page, () =>
@@ -53,7 +48,7 @@ test('Acceptance check 10: PDF export', async ({ page }) => {
     date: '2019',
   })
 
-  await openExport(page)
+  await openSettings(page, 'Export')
   await expect(choice(page, 'Everything')).toBeChecked()
   await expect(page.getByText('2 cards and 1 reading')).toBeVisible()
   const { name, pages } = await createPdf(page)
@@ -109,7 +104,7 @@ test('One reading is exported from its own screen, or chosen on Export', async (
   const direct = await createPdf(page)
   expect(direct.pages[0]?.pictures).toHaveLength(4)
 
-  await openExport(page)
+  await openSettings(page, 'Export')
   await choice(page, 'One reading').click()
   await expect(control(page, 'Create PDF')).toBeDisabled()
   await control(page, 'Choose a reading').click()
@@ -140,7 +135,7 @@ test('A long export shows its progress, and cancelling it leaves no file', async
   page,
 }) => {
   await openSample(page, { sample: 1500 })
-  await openExport(page)
+  await openSettings(page, 'Export')
   await choice(page, 'All cards').click()
   await control(page, 'Create PDF').click()
 

@@ -1,21 +1,21 @@
 import type { Page } from '@playwright/test'
 import {
+  answer,
   control,
   expect,
   expectAccessible,
   field,
   goToDeck,
   openSample,
+  shownText,
   test,
 } from './support'
 import {
-  answer,
   deal,
   deleteOpenCard,
   entries,
   listedReadings,
   reloadWhenIdle,
-  shownText,
   turn,
   watchDatabase,
 } from './support/readings'

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import {
+  answer,
   control,
   expect,
   expectAccessible,
@@ -7,12 +8,7 @@ import {
   openSample,
   test,
 } from './support'
-import {
-  answer,
-  entries,
-  reloadWhenIdle,
-  watchDatabase,
-} from './support/readings'
+import { entries, reloadWhenIdle, watchDatabase } from './support/readings'
 
 // The first sample card comes with one free note.
 test.beforeEach(async ({ page }) => {

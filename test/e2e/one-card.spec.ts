@@ -1,4 +1,5 @@
 import {
+  answer,
   control,
   expect,
   expectAccessible,
@@ -8,7 +9,6 @@ import {
   test,
 } from './support'
 import {
-  answer,
   entries,
   listedReadings,
   reloadWhenIdle,

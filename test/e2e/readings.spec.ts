@@ -1,21 +1,21 @@
 import {
+  answer,
   control,
   expect,
   expectAccessible,
   field,
   goToDeck,
   openSample,
+  shownText,
   test,
 } from './support'
 import { pairDevices } from './support/pairing'
 import {
-  answer,
   deleteOpenCard,
   entries,
   listedReadings,
   reloadWhenIdle,
   saveRandomReading,
-  shownText,
   watchDatabase,
 } from './support/readings'
 

@@ -1,21 +1,23 @@
 import { expect, type Page } from '@playwright/test'
 import {
   addCard,
+  answer,
   control,
+  expect,
   expectAccessible,
   field,
   goToDeck,
-  listStoredFiles,
+  hashesOfOriginals,
   makePicture,
-  readStoredFile,
+  openSettings,
   sha256,
+  shownText,
   test,
 } from './support'
 import {
   expectSyncStatus,
   getPairingCode,
   join,
-  openSettings,
   pairDevices,
   syncSwitch,
   turnSyncOn,
@@ -24,22 +26,6 @@ import {
 const A_MINUTE = { timeout: 60_000 }
 // A picture can be asked for before its upload has ended.
 const NOT_UPLOADED_YET = /404.*\/images\//
-
-async function hashesOfOriginals(page: Page) {
-  const paths = await listStoredFiles(page, 'documents/originals')
-  return Promise.all(
-    paths.map(async (path) => sha256(await readStoredFile(page, path))),
-  )
-}
-
-async function confirm(page: Page, name: string) {
-  const dialog = page.getByRole('dialog')
-  await dialog.getByRole('button', { name, exact: true }).click()
-  await expect(dialog).toHaveCount(0)
-}
-
-const shown = (page: Page, text: string) =>
-  page.getByText(text).filter({ visible: true })
 
 test.beforeEach(({ browserErrors }) => browserErrors.allow(NOT_UPLOADED_YET))
 
@@ -102,14 +88,14 @@ test('a wrong address or code says why, and a code is taken however it is typed'
   const code = await getPairingCode(a)
 
   await turnSyncOn(b, 'http://sync.example.com')
-  await expect(shown(b, 'starts with https://')).toBeVisible()
+  await expect(shownText(b, 'starts with https://')).toBeVisible()
   await expect(control(b, 'Pair another device')).toBeHidden()
   await control(b, 'Keep the old one').click()
 
   await join(b, 'ABC')
-  await expect(shown(b, 'ten letters and digits')).toBeVisible()
+  await expect(shownText(b, 'ten letters and digits')).toBeVisible()
   await join(b, 'ABCDE-FGHJK')
-  await expect(shown(b, 'That code is wrong')).toBeVisible()
+  await expect(shownText(b, 'That code is wrong')).toBeVisible()
   await expect(field(b, 'Pairing code')).toHaveValue('ABCDE-FGHJK')
   await expectAccessible(b)
 
@@ -128,22 +114,22 @@ test('a picture that has not arrived is “Image syncing”, and “Image missin
   await addCard(a, { name: 'Sun' })
   await expectSyncStatus(b, '1 picture still to come')
   await goToDeck(b)
-  await expect(shown(b, 'Image syncing')).toBeVisible()
+  await expect(shownText(b, 'Image syncing')).toBeVisible()
 
   await openSettings(b)
   await syncSwitch(b).click()
   await goToDeck(b)
-  await expect(shown(b, 'Image missing')).toBeVisible()
+  await expect(shownText(b, 'Image missing')).toBeVisible()
 
   await turnSyncOn(b)
   await goToDeck(b)
   await control(b, /^Sun,/).click()
   await expect(control(b, 'Add note')).toBeVisible()
-  await expect(shown(b, 'Image syncing')).toBeVisible()
+  await expect(shownText(b, 'Image syncing')).toBeVisible()
   await a.context().unrouteAll()
   await openSettings(a)
   await control(a, 'Sync now').click()
-  await expect(shown(b, 'Image syncing')).toBeHidden(A_MINUTE)
+  await expect(shownText(b, 'Image syncing')).toBeHidden(A_MINUTE)
   expect(await hashesOfOriginals(b)).toEqual(await hashesOfOriginals(a))
 })
 
@@ -186,7 +172,7 @@ test('changes that arrive disturb neither a note nor a form that is being typed'
   await b.keyboard.type('up')
   await control(b, 'Save').click()
   for (const page of [b, a]) {
-    await expect(shown(page, 'waits up')).toBeVisible(A_MINUTE)
+    await expect(shownText(page, 'waits up')).toBeVisible(A_MINUTE)
     await expect(page.getByRole('heading', { name: 'Star' })).toBeVisible()
   }
 })
@@ -203,12 +189,12 @@ test('an unpaired device keeps its deck and asks to be paired again', async ({
   await expect(control(a, 'Unpair Browser')).toBeVisible()
   await expectAccessible(a)
   await control(a, 'Unpair Browser').click()
-  await confirm(a, 'Unpair')
+  await answer(a, 'Unpair')
   await expect(control(a, 'Unpair this device')).toBeVisible()
   await expect(control(a, 'Unpair Browser')).toBeHidden()
 
   await expectSyncStatus(b, 'Not paired')
-  await expect(shown(b, 'Pair again to go on syncing')).toBeVisible()
+  await expect(shownText(b, 'Pair again to go on syncing')).toBeVisible()
   await goToDeck(b)
   await expect(control(b, /^Sun,/)).toBeVisible()
 })
@@ -223,8 +209,8 @@ test('erasing the server’s copy asks first, unpairs every device and leaves th
   await pairDevices(a, b)
   await control(a, 'Devices and server').click()
   await control(a, 'Erase the server’s copy').click()
-  await confirm(a, 'Erase')
-  await expect(shown(a, 'The server’s copy is erased')).toBeVisible()
+  await answer(a, 'Erase')
+  await expect(shownText(a, 'The server’s copy is erased')).toBeVisible()
   await control(a, 'Back to Settings').click()
   await expectSyncStatus(a, 'Off')
   await expectSyncStatus(b, 'Not paired')
@@ -244,14 +230,14 @@ test('a paired device asks before it joins another deck or changes its server', 
   const [code] = await Promise.all([getPairingCode(a), getPairingCode(b)])
   await control(b, 'Devices and server').click()
   await join(b, code)
-  await confirm(b, 'Join that deck')
+  await answer(b, 'Join that deck')
   await expect(control(b, 'Unpair Browser')).toBeVisible()
 
   await field(b, 'Server address').fill(
     `localhost:${addresses.syncServer.port}`,
   )
   await control(b, 'Save address').click()
-  await confirm(b, 'Change server')
+  await answer(b, 'Change server')
   await control(b, 'Back to Settings').click()
   await expectSyncStatus(b, 'Not paired')
   await goToDeck(b)

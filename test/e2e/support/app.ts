@@ -39,6 +39,16 @@ export function field(page: Page, name: string | RegExp) {
     .or(page.getByRole('searchbox', options))
 }
 
+export const shownText = (page: Page, text: string) =>
+  page.getByText(text).filter({ visible: true })
+
+/** Presses a button of the open dialog, and waits for the dialog to go. */
+export async function answer(page: Page, name: string | RegExp) {
+  const dialog = page.getByRole('dialog')
+  await dialog.getByRole('button', { name, exact: true }).click()
+  await expect(dialog).toHaveCount(0)
+}
+
 /** Presses the control that opens a picker, and picks these files. */
 export async function chooseFiles(
   page: Page,
@@ -66,6 +76,13 @@ export async function goToDeck(page: Page) {
     await control(page, 'Back').click()
     await expect(page).not.toHaveURL(here)
   }
+}
+
+/** Goes to Settings, and on to one of its rows if one is named. */
+export async function openSettings(page: Page, row?: string) {
+  await goToDeck(page)
+  await control(page, 'Settings').click()
+  if (row) await control(page, row).click()
 }
 
 /** Adds a card as a user does, and ends on its Card Detail. */

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test'
-import { control, field, goToDeck } from './app'
+import { control, field, openSettings } from './app'
 
 export const syncSwitch = (page: Page) =>
   page.getByRole('switch', { name: 'Sync', exact: true })
@@ -8,11 +8,6 @@ export function expectSyncStatus(page: Page, text: string) {
   return expect(
     page.getByRole('status').getByText(text, { exact: true }),
   ).toBeVisible()
-}
-
-export async function openSettings(page: Page) {
-  await goToDeck(page)
-  await control(page, 'Settings').click()
 }
 
 /** With an address, in place of the one that the app was built with. */

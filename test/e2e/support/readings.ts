@@ -1,21 +1,11 @@
 import { expect, type Page } from '@playwright/test'
-import { control, field } from './app'
+import { answer, control, field } from './app'
 
 /** The notes of a card, or the positions of a reading, on the screen in front. */
 export const entries = (page: Page) => page.getByRole('article')
 
 export const listedReadings = (page: Page) =>
   page.getByRole('link', { name: /-card reading$/ })
-
-export const shownText = (page: Page, text: string) =>
-  page.getByText(text).filter({ visible: true })
-
-/** Presses a button of the open dialog, and waits for the dialog to go. */
-export async function answer(page: Page, name: string | RegExp) {
-  const dialog = page.getByRole('dialog')
-  await dialog.getByRole('button', { name, exact: true }).click()
-  await expect(dialog).toBeHidden()
-}
 
 /**
  * Reloads as if the system had ended the app a moment after the last keystroke.

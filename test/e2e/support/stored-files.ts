@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import { sha256, type Picture } from './pictures'
 
 // A path here starts with its area: "documents/…" or "cache/…".
 
@@ -41,6 +42,17 @@ export async function readStoredFile(page: Page, path: string) {
     return new Uint8Array(await file.arrayBuffer())
   }, nameOf(path))
   return Buffer.from(bytes)
+}
+
+/** Where the app keeps a JPEG that was added to it. */
+export const storedPathOf = ({ buffer }: Picture) =>
+  `documents/originals/${sha256(buffer)}.jpg`
+
+export async function hashesOfOriginals(page: Page) {
+  const paths = await listStoredFiles(page, 'documents/originals')
+  return Promise.all(
+    paths.map(async (path) => sha256(await readStoredFile(page, path))),
+  )
 }
 
 /** Flips one byte in the middle, as a failing disk might. The size stays. */
