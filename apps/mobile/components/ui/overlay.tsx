@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Platform, Pressable } from 'react-native'
+import { Platform, Pressable, useWindowDimensions } from 'react-native'
 import Modal from 'react-native-modal'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
@@ -23,7 +23,9 @@ export function Overlay({
   onClosed,
   children,
 }: OverlayProps) {
-  const { width, height } = useSafeAreaFrame()
+  // Android's window can leave out the bars, and a browser's frame misses a resize.
+  const frame = useSafeAreaFrame()
+  const { width, height } = useWindowDimensions()
   // onModalHide comes before iOS has taken its view controller down.
   const closedEvent = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide'
   return (
@@ -49,8 +51,8 @@ export function Overlay({
       backdropTransitionInTiming={FADE_MS}
       backdropTransitionOutTiming={FADE_MS}
       backdropOpacity={0.55}
-      deviceWidth={width}
-      deviceHeight={height}
+      deviceWidth={Math.max(frame.width, width)}
+      deviceHeight={Math.max(frame.height, height)}
       statusBarTranslucent
       style={{ margin: 0 }}
     >
