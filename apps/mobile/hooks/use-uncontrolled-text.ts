@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react'
-import type { TextInput } from 'react-native'
+import { type TextInput, useWindowDimensions } from 'react-native'
+import { usePalette } from './use-palette'
 
 /**
  * Writing to an input can end dictation, so what is typed is never echoed back.
@@ -12,13 +13,22 @@ export function useUncontrolledText(value: string) {
   const [mount, setMount] = useState({ key: 0, defaultValue: value })
   const [timesCleared, setTimesCleared] = useState(0)
 
+  // A phone puts `defaultValue` back when the text's colour or size changes, as at dusk.
+  const look = `${usePalette().foreground} ${useWindowDimensions().fontScale}`
+  const [lastLook, setLastLook] = useState(look)
+  if (look !== lastLook) {
+    setLastLook(look)
+    setMount({ key: mount.key, defaultValue: text })
+  }
+
   if (value !== lastValue) {
     setLastValue(value)
     if (value !== text) {
       setText(value)
       // Clearing in place keeps the keyboard up. Other text needs a new input.
-      if (value === '') setTimesCleared(timesCleared + 1)
-      else setMount({ key: mount.key + 1, defaultValue: value })
+      const cleared = value === ''
+      if (cleared) setTimesCleared(timesCleared + 1)
+      setMount({ key: mount.key + (cleared ? 0 : 1), defaultValue: value })
     }
   }
 
