@@ -7,6 +7,7 @@ import {
   findOpenPicker,
   openCardDraft,
 } from '@/store/card-drafts'
+import { useOnLeave } from './use-on-leave'
 import { useAppDispatch } from './use-store'
 
 /** Null until it is read. Leaving the form drops it, so it outlives only an app that was ended. */
@@ -16,8 +17,13 @@ export function useCardDraft(formId: FormId): CardDraft | null {
 
   useEffect(() => {
     void dispatch(openCardDraft(formId)).then(setDraft)
-    return () => void dispatch(discardCardDraft(formId))
   }, [dispatch, formId])
+  useOnLeave(
+    useCallback(
+      () => void dispatch(discardCardDraft(formId)),
+      [dispatch, formId],
+    ),
+  )
 
   return draft
 }

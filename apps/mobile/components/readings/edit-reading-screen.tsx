@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from '@tornleaf/schemas'
 import { isEqual } from 'es-toolkit/predicate'
-import { useEffect, useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { FormTextField } from '@/components/ui/form-fields'
 import { useLeaveGuard } from '@/components/ui/leave-guard'
 import { ScrollScreen } from '@/components/ui/screen'
@@ -9,6 +9,7 @@ import { editDraftOf } from '@/data/reading-writes'
 import { type Draft, useDraft } from '@/hooks/use-draft'
 import { useGoBack } from '@/hooks/use-go-back'
 import { useKeptForm } from '@/hooks/use-kept-form'
+import { useOnLeave } from '@/hooks/use-on-leave'
 import { useServices } from '@/hooks/use-services'
 import {
   EDIT_RULES,
@@ -63,7 +64,7 @@ function EditForm({ reading, draft }: Props) {
 
   // Leaving asks first, so the draft outlives only an app that was ended.
   const { change } = draft
-  useEffect(() => () => change(() => null), [change])
+  useOnLeave(useCallback(() => change(() => null), [change]))
 
   const { control, ...saving } = useKeptForm<EditValues>({
     defaultValues: draft.value?.values ?? opened,
