@@ -2,12 +2,14 @@ import { setImmediate as nextTurn } from 'node:timers/promises'
 import * as Crypto from 'expo-crypto'
 import { File } from 'expo-file-system'
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
+import { getLocales } from 'expo-localization'
 import { printToFileAsync } from 'expo-print'
 import * as SecureStore from 'expo-secure-store'
 import { shareAsync } from 'expo-sharing'
 import { openDatabaseAsync } from 'expo-sqlite'
 import { crypto } from '@/device/crypto'
 import { files, placeFor } from '@/device/files'
+import { locale } from '@/device/locale'
 import { network } from '@/device/network'
 import { printer } from '@/device/printer'
 import { screenLock } from '@/device/screen-lock'
@@ -17,6 +19,7 @@ import { openSqlite } from '@/device/sqlite'
 
 jest.mock('expo-crypto')
 jest.mock('expo-keep-awake')
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }))
 jest.mock('expo-print')
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }))
@@ -63,13 +66,11 @@ test('Sharing gives Android a type and an iPad an anchor', async () => {
 })
 
 test('An original is uploaded from its file by a foreground PUT, and a refusal is an answer', async () => {
-  const upload = jest
-    .spyOn(File.prototype, 'upload')
-    .mockResolvedValue({
-      status: 429,
-      headers: { 'Retry-After': '3' },
-      body: '',
-    })
+  const upload = jest.spyOn(File.prototype, 'upload').mockResolvedValue({
+    status: 429,
+    headers: { 'Retry-After': '3' },
+    body: '',
+  })
 
   expect(await network.upload(PDF, transfer)).toEqual({
     status: 429,
@@ -134,4 +135,13 @@ test('A failed statement gives its own error, not that of finalizing it', async 
   const connection = await openSqlite()
 
   await expect(connection.query('insert', [])).rejects.toThrow('disk is full')
+})
+
+test('The locale is the first language with the device’s region, which may not be the language’s', () => {
+  getLocales.mockReturnValue([
+    { languageTag: 'en-US', languageRegionCode: 'US', regionCode: 'DE' },
+    { languageTag: 'de-DE', languageRegionCode: 'DE', regionCode: 'DE' },
+  ])
+
+  expect(locale()).toEqual({ languageTag: 'en-US', regionCode: 'DE' })
 })
