@@ -23,8 +23,9 @@ module.exports = {
   content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   theme: {
-    fontFamily: FONTS,
     extend: {
+      // Only an extension wins over the system fonts that the preset adds on a phone.
+      fontFamily: FONTS,
       colors: {
         ...mapEntries(PALETTES.light, ([name]) => [
           name,
