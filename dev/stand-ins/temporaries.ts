@@ -4,6 +4,8 @@ import type { Temporaries } from '@/device/temporaries'
 export const temporaries: Temporaries = {
   makeReadable: (uri) => Promise.resolve(uri),
   discard: (uri) => Promise.resolve(URL.revokeObjectURL(uri)),
+  // They go with the page.
+  discardPicked: () => Promise.resolve(),
   release(reference) {
     if ('uri' in reference) URL.revokeObjectURL(String(reference.uri))
     reference.release()

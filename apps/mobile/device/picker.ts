@@ -63,5 +63,7 @@ export function createPicker(temporaries: Temporaries): Picker {
     },
 
     release: (file) => temporaries.discard(file.uri),
+
+    releaseAll: temporaries.discardPicked,
   }
 }

@@ -4,6 +4,8 @@ export interface Temporaries {
   makeReadable: (uri: string) => Promise<string>
   /** Removes a temporary file. Anything else is left alone. */
   discard: (uri: string) => Promise<void>
+  /** Removes every copy of a picked file. */
+  discardPicked: () => Promise<void>
   /** Frees a decoded picture. */
   release: (reference: { release: () => void }) => void
 }

@@ -1,8 +1,11 @@
 import { randomUUID } from 'expo-crypto'
 import { File, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
-import { placeFor } from './files'
+import { files, placeFor } from './files'
 import type { Temporaries } from './temporaries'
+
+const OUR_COPIES = 'picked'
+const IMAGE_PICKER_COPIES = 'ImagePicker'
 
 async function discard(uri: string) {
   // Outside the cache, the address may be the user's own file.
@@ -15,7 +18,10 @@ async function discard(uri: string) {
 export async function writeTemporaryFile(
   write: (target: File) => Promise<void>,
 ): Promise<string> {
-  const target = placeFor({ area: 'cache', path: `picked/${randomUUID()}` })
+  const target = placeFor({
+    area: 'cache',
+    path: `${OUR_COPIES}/${randomUUID()}`,
+  })
   try {
     await write(target)
     return target.uri
@@ -35,5 +41,9 @@ export const temporaryFiles: Temporaries = {
         : new File(uri).copy(target),
     ),
   discard,
+  async discardPicked() {
+    for (const path of [OUR_COPIES, IMAGE_PICKER_COPIES])
+      await files.remove({ area: 'cache', path })
+  },
   release: (reference) => reference.release(),
 }

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react'
 import { openStorage } from '@/data/storage'
 import type { Services } from '@/lib/services'
 import { type AppStore, createStore } from '@/store'
+import { releaseLeftPicks } from '@/store/card-drafts'
 import { createAppSyncEngine } from './use-sync'
 
 /** Opens the deck once, for as long as the app runs. */
@@ -17,7 +18,9 @@ export function useOpenedStore(services: Services) {
     openStorage(services).then(
       (storage) => {
         const sync = createAppSyncEngine(storage, services)
-        setStore(createStore({ storage, services, sync }))
+        const opened = createStore({ storage, services, sync })
+        void opened.dispatch(releaseLeftPicks())
+        setStore(opened)
       },
       (error: unknown) => {
         started.current = false

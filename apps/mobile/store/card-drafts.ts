@@ -66,6 +66,14 @@ export const keepTyped = (formId: FormId, typed: CardDraft['typed']) =>
 
 export const findOpenPicker = () => read(OPEN_PICKER)
 
+/** For the start: frees the copies that an ended app left, unless a form is about to take them up. */
+export function releaseLeftPicks(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    if (await dispatch(findOpenPicker())) return
+    await services.picker.releaseAll().catch(noop)
+  }
+}
+
 export function discardCardDraft(formId: FormId): AppThunk<Promise<void>> {
   async function discard({ db }: Transaction) {
     await putDraft(db, typedIn(formId), null)

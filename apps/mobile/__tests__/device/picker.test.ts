@@ -91,3 +91,14 @@ test('Releasing never removes a file outside the cache', async () => {
   await picker.release({ area: 'picked', uri: own.uri, name: own.name })
   expect(own.exists).toBe(true)
 })
+
+test('Releasing everything removes the copies of both pickers, and nothing else in the cache', async () => {
+  const photo = fileWith('art', Paths.cache, 'ImagePicker', 'left.jpeg')
+  const font = fileWith('font', Paths.cache, 'ExponentAsset-1.ttf')
+  const { uri } = fileWith('a backup', 'file:///elsewhere/left.zip')
+  const backup = new File(await temporaryFiles.makeReadable(uri))
+
+  await picker.releaseAll()
+
+  expect([photo, backup, font].filter((file) => file.exists)).toEqual([font])
+})

@@ -12,6 +12,7 @@ import {
   keepTyped,
   openCardDraft,
   pickFor,
+  releaseLeftPicks,
 } from '@/store/card-drafts'
 import {
   SOME_DETAILS,
@@ -26,11 +27,13 @@ async function openApp() {
   const deck = await openTestDeck()
   const picker = {
     release: jest.fn().mockResolvedValue(undefined),
+    releaseAll: jest.fn().mockResolvedValue(undefined),
     interruptedPick: jest.fn(async () => []),
   }
   const { dispatch, getState, subscribe } = createStore({
     storage: deck.storage,
     services: { ...deck.services, picker },
+    sync: { onStatus: jest.fn() },
   })
   const batch = () => getState().batch
   return {
@@ -130,4 +133,16 @@ test('after the app is ended behind a picker, its pick replaces the picture in t
     files: [retaken, next],
   })
   expect(await dispatch(findOpenPicker())).toBeNull()
+})
+
+test('a start frees the copies of an earlier run, but not while a pick waits for its form', async () => {
+  const { dispatch, picker } = await openApp()
+  await dispatch(releaseLeftPicks())
+  expect(picker.releaseAll).toHaveBeenCalledTimes(1)
+
+  void dispatch(
+    pickFor({ formId: null, held: [] }, () => new Promise(() => {})),
+  )
+  await dispatch(releaseLeftPicks())
+  expect(picker.releaseAll).toHaveBeenCalledTimes(1)
 })

@@ -12,6 +12,8 @@ export interface Picker {
   interruptedPick: () => Promise<PickedFile[]>
   /** Frees the temporary copy that a picker made. The user's own file is never touched. */
   release: (file: PickedFile) => Promise<void>
+  /** Frees every such copy, also those of an earlier run. */
+  releaseAll: () => Promise<void>
 }
 
 export type Access = 'granted' | 'limited' | 'denied'
