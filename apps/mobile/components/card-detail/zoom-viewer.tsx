@@ -20,6 +20,7 @@ import {
 import { CardPicture } from '@/components/deck/card-picture'
 import { IconButton } from '@/components/ui/icon-button'
 import type { Card } from '@/data/card-reads'
+import { useLayoutSize } from '@/hooks/use-layout-size'
 import { useZoom } from '@/hooks/use-zoom'
 import { useZoomReference } from '@/hooks/use-zoom-reference'
 import { FITTED, type Zoom, fitInto, zoomBy } from '@/lib/zoom'
@@ -41,7 +42,9 @@ interface Props {
 
 /** The original over the whole screen, sharp at every scale. */
 export function ZoomViewer({ card, opening, onClose }: Props) {
-  const { width, height } = useSafeAreaFrame()
+  const screen = useSafeAreaFrame()
+  const { size, onLayout } = useLayoutSize()
+  const { width, height } = size ?? screen
   const insets = useSafeAreaInsets()
   const sharp = useZoomReference(card.files?.originalPath)
   const [sharpShown, setSharpShown] = useState(false)
@@ -54,7 +57,7 @@ export function ZoomViewer({ card, opening, onClose }: Props) {
 
   return (
     // A modal lies outside the app's own gesture root.
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onLayout={onLayout}>
       <GestureDetector gesture={zoom.gesture}>
         <View
           accessible

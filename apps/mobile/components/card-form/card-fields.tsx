@@ -29,7 +29,6 @@ export function CardFields({
     <View className="gap-3 md:flex-row md:gap-8">
       <View className="md:w-60">{picture}</View>
       <View className="gap-3 md:flex-1">
-        {notices}
         <FormTextField
           control={control}
           name="name"
@@ -44,6 +43,8 @@ export function CardFields({
           blurOnSubmit={false}
           onSubmitEditing={() => onSubmit()}
         />
+        {/* Above the name, they would push the field in use under the keyboard. */}
+        {notices}
         <FormDateField control={control} name="dateMade" label="Date made" />
         <Controller
           control={control}

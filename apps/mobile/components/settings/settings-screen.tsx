@@ -20,13 +20,13 @@ export function SettingsScreen() {
           href="/settings/backup"
           icon={Archive}
           label="Create backup"
-          description="One dated file with every picture, note and reading"
+          description="Your whole deck in one dated file"
         />
         <SettingsLink
           href="/settings/restore"
           icon={ArchiveRestore}
           label="Restore from a backup"
-          description="Adds to this deck and keeps your newer changes"
+          description="Your newer changes are kept"
         />
         <SettingsLink
           href="/export"
@@ -41,7 +41,7 @@ export function SettingsScreen() {
           href="/settings/check-images"
           icon={ShieldCheck}
           label="Check images"
-          description="See that every picture is just as you added it"
+          description="See that every picture is still whole"
         />
         <SettingsLink
           href="/settings/recently-deleted"

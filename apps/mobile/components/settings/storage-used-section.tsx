@@ -44,7 +44,7 @@ function Breakdown({
       </Text>
       {parts.map(({ label, bytes }) => (
         <View key={label} accessible className="flex-row justify-between gap-4">
-          <Text variant="muted" className="shrink">
+          <Text variant="muted" className="flex-1">
             {label}
           </Text>
           <Text>{formatBytes(bytes)}</Text>

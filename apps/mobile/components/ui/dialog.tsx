@@ -54,7 +54,7 @@ export function Dialog({
                 fill ? 'pl-4' : 'pl-5',
               )}
             >
-              <Text variant="title" level={2} className="flex-1 py-2">
+              <Text variant="title" level={2} className="flex-1 py-2 pr-3">
                 {title}
               </Text>
               {!actions && (

@@ -49,16 +49,16 @@ export function Screen({ title, action, backTo, wide, children }: ScreenProps) {
   const goBack = useGoBack(backTo)
   return (
     <Page>
-      <View className="min-h-[60px] flex-row items-center px-2 pt-2">
+      <View className="flex-row items-start px-2 pb-1 pt-3">
         <IconButton
           icon={ChevronLeft}
           label="Back"
           size={26}
           onPress={goBack}
         />
-        <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+        <View className="min-h-11 flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
           {title ? (
-            <Text variant="title" className="shrink grow">
+            <Text variant="title" className="shrink grow py-2">
               {title}
             </Text>
           ) : null}
