@@ -47,7 +47,7 @@ test("a whole tour with sync off asks for nothing but the app's own files", asyn
   await control(page, 'One-Card').click()
   await control(page, 'Draw').click()
   await control(page, 'Save').click()
-  await expect(control(page, 'Save')).toBeHidden()
+  await expect(field(page, 'New note')).toBeHidden()
   await goToDeck(page)
   await saveRandomReading(page, 'Who is listening?')
   await goToDeck(page)
