@@ -1,4 +1,3 @@
-import { expect, type Page } from '@playwright/test'
 import {
   addCard,
   answer,
