@@ -1,3 +1,5 @@
+import '@/lib/dayjs-local-time'
+import { parseISO } from 'date-fns/parseISO'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import DateTimePicker, {
@@ -74,7 +76,7 @@ export function CalendarDialog({ day, onPick, ...dialog }: Props) {
     <Dialog {...dialog}>
       <DateTimePicker
         mode="single"
-        date={day}
+        date={day && parseISO(day).getTime()}
         maxDate={dates.today()}
         firstDayOfWeek={putsMonthFirst(dates.locale) ? SUNDAY : MONDAY}
         components={ARROWS}
