@@ -2,14 +2,15 @@ import {
   type ReadingInProgress,
   readingInProgressSchema,
 } from '@tornleaf/schemas'
-import { eq } from 'drizzle-orm'
+import { eq, inArray, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Db } from './database'
 import type { Storage } from './storage'
-import { drafts } from './tables'
+import { drafts, tombstones } from './tables'
 
 /** Where one kind of unsaved work is kept, and its shape. */
 export interface DraftSlot<T> {
+  /** A draft of a record is keyed `kind/id`, and is purged with that record. */
   key: string
   schema: z.ZodType<T>
 }
@@ -49,4 +50,10 @@ export function keepDraft<T>(
   value: T | null,
 ): Promise<void> {
   return storage.write(({ db }) => putDraft(db, slot, value), { quiet: true })
+}
+
+export async function dropDraftsOfPurgedRecords(db: Db): Promise<void> {
+  const recordId = sql`substr(${drafts.key}, instr(${drafts.key}, '/') + 1)`
+  const purgedIds = db.select({ id: tombstones.id }).from(tombstones)
+  await db.delete(drafts).where(inArray(recordId, purgedIds))
 }

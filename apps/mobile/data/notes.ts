@@ -1,12 +1,12 @@
 import { NOTE_SOURCES, type Payload, tidyText } from '@tornleaf/schemas'
-import { and, count, desc, eq, inArray, sql } from 'drizzle-orm'
+import { and, count, desc, eq, like } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Db, Transaction } from './database'
 import { type DraftSlot, putDraft, readDraft } from './drafts'
 import { editRecord, saveRecord } from './edits'
 import { isLive } from './sql'
 import type { Storage } from './storage'
-import { drafts, notes, tombstones } from './tables'
+import { drafts, notes } from './tables'
 
 const noteSchema = z.object({
   id: z.string(),
@@ -36,11 +36,17 @@ export function openNotesOf(cardId: string): DraftSlot<OpenNote[]> {
   return { key: OPEN_NOTES + cardId, schema: openNotesSchema }
 }
 
-export async function dropOpenNotesOfPurgedCards(db: Db): Promise<void> {
-  const keys = db
-    .select({ key: sql`${OPEN_NOTES} || ${tombstones.id}` })
-    .from(tombstones)
-  await db.delete(drafts).where(inArray(drafts.key, keys))
+/** A note that was only opened has a copy in its card's draft, which must not outlive it. */
+export async function dropUnchangedOpenNotes(db: Db): Promise<void> {
+  const held = await db
+    .select({ key: drafts.key })
+    .from(drafts)
+    .where(like(drafts.key, `${OPEN_NOTES}%`))
+  for (const { key } of held) {
+    const slot = { key, schema: openNotesSchema }
+    const changed = await readDraft(db, slot)
+    await putDraft(db, slot, changed?.length ? changed : null)
+  }
 }
 
 export function selectNotes(db: Db) {

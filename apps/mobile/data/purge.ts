@@ -3,17 +3,18 @@ import {
   purgeCutoff,
   toBareTombstone,
 } from '@tornleaf/schemas'
-import { and, eq, inArray, lte } from 'drizzle-orm'
+import { and, eq, inArray, lte, sql } from 'drizzle-orm'
 import { noop } from 'es-toolkit/function'
 import type { Db, Transaction } from './database'
+import { dropDraftsOfPurgedRecords } from './drafts'
 import { releaseUnnamedOriginals, sweepFiles } from './file-sweep'
-import { dropOpenNotesOfPurgedCards } from './notes'
+import { dropUnchangedOpenNotes } from './notes'
 import { notesOfDeletedCards } from './notes-of-deleted-cards'
 import { RECORD_TABLES, selectRecords } from './record-reads'
 import { putRecords } from './record-writes'
 import { isAmong } from './sql'
 import type { Storage } from './storage'
-import { readSyncState } from './sync-state'
+import { isSyncing } from './sync-state'
 import { cardImages, notes, tombstones } from './tables'
 
 async function stripDueTombstones(tx: Transaction): Promise<number> {
@@ -60,18 +61,23 @@ export async function purge(storage: Storage): Promise<void> {
     async (tx) => {
       const count = await stripDueTombstones(tx)
       await dropHiddenNotes(tx.db)
-      await dropOpenNotesOfPurgedCards(tx.db)
+      await dropDraftsOfPurgedRecords(tx.db)
+      if (count > 0) await dropUnchangedOpenNotes(tx.db)
       await dropImagesOfPurgedCards(tx.db)
       return count
     },
     { quiet: (count) => count === 0 },
   )
   await sweepFiles(storage)
-  if (stripped > 0) await storage.pictures.clearCache().catch(noop)
+  if (stripped === 0) return
+  await storage.pictures.clearCache().catch(noop)
+  // The log holds the pages as they were, and a phone never closes the database.
+  await storage
+    .read((db) => db.run(sql`pragma wal_checkpoint(truncate)`))
+    .catch(noop)
 }
 
-/** With sync on, the engine purges after a completed sync, which may bring a card back. */
+/** On a paired device with sync on, the engine purges after a completed sync, which may bring a card back. */
 export async function purgeUnlessSyncing(storage: Storage): Promise<void> {
-  const { enabled } = await storage.read(readSyncState)
-  if (!enabled) await purge(storage)
+  if (!(await storage.read(isSyncing))) await purge(storage)
 }

@@ -1,13 +1,17 @@
 import { readFileSync } from 'node:fs'
 import { DAY_MS } from '@tornleaf/schemas'
+import { typedIn } from '@/data/card-drafts'
 import { getCard } from '@/data/card-reads'
 import { bringBack, deleteRecord } from '@/data/deletion'
+import { keepDraft } from '@/data/drafts'
 import { saveRecord } from '@/data/edits'
 import { mergeRecords } from '@/data/merge'
+import { findNotes, openNotesOf } from '@/data/notes'
 import { purge, purgeUnlessSyncing } from '@/data/purge'
+import { editDraftOf } from '@/data/reading-writes'
 import { listRecentlyDeleted } from '@/data/recently-deleted'
 import { allRecords, findRecord, selectRecords } from '@/data/record-reads'
-import { syncState } from '@/data/tables'
+import { drafts, syncState } from '@/data/tables'
 import {
   openTestDeck,
   removeTestDecks,
@@ -169,10 +173,58 @@ it('counts the thirty days from when this device learned of a deletion that was 
 
 it('leaves the purge to the engine while sync is on', async () => {
   await deleteRecord(storage, card)
-  await storage.write(({ db }) => db.update(syncState).set({ enabled: true }))
+  await storage.write(({ db }) =>
+    db.update(syncState).set({ enabled: true, spaceId: storage.crypto.uuid() }),
+  )
   deck.services.clock.advance(31 * DAY_MS)
   await purgeUnlessSyncing(storage)
   expect(await listRecentlyDeleted(storage)).toMatchObject([
     { ...card, daysLeft: 0 },
   ])
+})
+
+it('purges when sync is switched on but there is nothing to sync with', async () => {
+  await deleteRecord(storage, card)
+  await storage.write(({ db }) => db.update(syncState).set({ enabled: true }))
+  deck.services.clock.advance(31 * DAY_MS)
+  await purgeUnlessSyncing(storage)
+  expect(await listRecentlyDeleted(storage)).toEqual([])
+})
+
+const filesHold = (text) =>
+  ['', '-wal'].some((ending) =>
+    readFileSync(deck.services.databasePath + ending).includes(text),
+  )
+
+it('wipes purged writing from a database that stays open, as it does on a phone', async () => {
+  await deleteRecord(storage, card)
+  await purgeAfter(29)
+  expect(filesHold('a private')).toBe(true)
+  await purgeAfter(1)
+  expect(filesHold('a private')).toBe(false)
+})
+
+it('drops the edit drafts of a purged card and a purged reading', async () => {
+  const draw = await save('draw', { drawnOn: '2020-01-01' })
+  const values = { question: '', notes: [], overallNote: 'half written' }
+  await keepDraft(storage, editDraftOf(draw.id), { opened: values, values })
+  await keepDraft(storage, typedIn(card.id), { statement: 'half written' })
+  await keepDraft(storage, typedIn(null), { name: 'Moon' })
+  await deleteRecord(storage, card)
+  await deleteRecord(storage, draw)
+  await purgeAfter(30)
+  expect(await storage.read((db) => db.select().from(drafts))).toMatchObject([
+    { value: { name: 'Moon' } },
+  ])
+})
+
+it('keeps no copy of a purged note that was once left open', async () => {
+  const name = await writeNote('a secret note')
+  const { notes } = await findNotes(storage, { cardId: card.id, limit: 1 })
+  const open = notes.map((note) => ({ note, typed: note.text }))
+  await keepDraft(storage, openNotesOf(card.id), open)
+  await deleteRecord(storage, name)
+  await purgeAfter(30)
+  expect(await storage.read((db) => db.select().from(drafts))).toEqual([])
+  expect(filesHold('a secret')).toBe(false)
 })
