@@ -1,4 +1,5 @@
 import { tidyText } from '@tornleaf/schemas'
+import { and, eq } from 'drizzle-orm'
 import { z } from 'zod'
 import { localDay } from '@/lib/calendar'
 import { WHOLE_DECK } from '@/lib/card-filter'
@@ -11,6 +12,7 @@ import { saveRecord } from './edits'
 import { addNote } from './notes'
 import { findRecord } from './record-reads'
 import type { Storage } from './storage'
+import { notes } from './tables'
 
 const unsavedDrawSchema = z.object({
   id: z.string(),
@@ -62,9 +64,11 @@ export function saveDraw(
   const text = tidyText(note)
   return storage.write(async (tx) => {
     await putDraft(tx.db, UNSAVED_DRAW, null)
-    if (await findRecord(tx.db, name)) return
-    await saveRecord(tx, name, { ...draw, deleted: false })
-    if (text === '') return
+    if (!(await findRecord(tx.db, name)))
+      await saveRecord(tx, name, { ...draw, deleted: false })
+    // A word dictated as Save is tapped leaves a draft of a saved draw, which can be written on.
+    const sameNote = and(eq(notes.readingId, id), eq(notes.text, text))
+    if (text === '' || (await tx.db.$count(notes, sameNote)) > 0) return
     await addNote(tx, storage.crypto.uuid(), {
       cardId: draw.cardId,
       text,

@@ -102,3 +102,14 @@ test('a draw saves without a note', async () => {
   expect(await deck.readings()).toMatchObject([{ entity: 'draw' }])
   expect(await deck.notesOn(deck.ids[0])).toEqual([])
 })
+
+test('writing that is added to a draw after its Save is stored too', async () => {
+  const { storage, ...deck } = await openReadingDeck(1)
+  const draw = await drawOneCard(storage)
+  await saveDraw(storage, { ...draw, note: 'Rooting' })
+  await saveDraw(storage, { ...draw, note: 'Rooting deeply' })
+  expect(await deck.readings()).toHaveLength(1)
+  expect(await deck.notesOn(deck.ids[0])).toContainEqual(
+    expect.objectContaining({ text: 'Rooting deeply', source: 'oneCard' }),
+  )
+})
