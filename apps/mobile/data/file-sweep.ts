@@ -78,6 +78,11 @@ async function removeMarkedFiles(storage: Storage): Promise<void> {
 }
 
 /** Never rejects: a file that will not go stays marked for the next sweep. */
-export function sweepFiles(storage: Storage): Promise<void> {
-  return storage.changeFiles(() => removeMarkedFiles(storage)).catch(noop)
+export async function sweepFiles(storage: Storage): Promise<void> {
+  // A backup has the files for minutes, so a turn is asked for only when there is work.
+  const marked = await storage
+    .read((db) => db.$count(filesToSweep))
+    .catch(() => 0)
+  if (marked > 0)
+    await storage.changeFiles(() => removeMarkedFiles(storage)).catch(noop)
 }

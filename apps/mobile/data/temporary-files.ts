@@ -13,7 +13,7 @@ export function incomingFile(
   return { ...INCOMING, path: `${INCOMING.path}/${crypto.uuid()}.${extension}` }
 }
 
-/** A new place for a file of this name, such as one to share. It lasts until the next start. */
+/** A new place for a file of this name, such as one to share. It lasts until the next start or backup. */
 export function scratchFile(
   { crypto }: { crypto: Crypto },
   safeName: string,
@@ -31,4 +31,8 @@ export async function discardTemporary(
 
 export function clearTemporaryFiles(files: Files): Promise<void> {
   return discardTemporary(files, INCOMING, SCRATCH)
+}
+
+export function clearScratchFiles(files: Files): Promise<void> {
+  return discardTemporary(files, SCRATCH)
 }

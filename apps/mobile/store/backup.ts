@@ -1,4 +1,5 @@
 import { union, unionBy } from 'es-toolkit/array'
+import { clearScratchFiles } from '@/data/temporary-files'
 import {
   type Backup,
   type BackupPart,
@@ -26,8 +27,11 @@ export interface Restored extends RestoreSummary {
   broughtBack: number
 }
 
-export const backupJob: LongJob<Backup> = ({ storage }, control) =>
-  createBackup(storage, control)
+export const backupJob: LongJob<Backup> = async ({ storage }, control) => {
+  // The last backup is as large as the deck, and could leave no room for this one.
+  await clearScratchFiles(storage.files)
+  return createBackup(storage, control)
+}
 
 export function shareBackup({ file }: BackupPart): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { services }) =>
