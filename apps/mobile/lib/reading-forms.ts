@@ -4,6 +4,7 @@ import {
   tidyText,
   typed,
 } from '@tornleaf/schemas'
+import { differenceBy, sortBy } from 'es-toolkit/array'
 import { z } from 'zod'
 import { type DateContext, typedDay } from './date-input'
 
@@ -70,6 +71,40 @@ export const readingEditDraftSchema = z.object({
   values: editValuesSchema,
 })
 export type ReadingEditDraft = z.infer<typeof readingEditDraftSchema>
+
+/** Lays what a draft had typed over the reading as it is now, so that no field opens on old text. */
+export function resumeEdit(
+  current: EditValues,
+  draft: ReadingEditDraft | null | undefined,
+): ReadingEditDraft {
+  if (!draft) return { opened: current, values: current }
+  const textOf = (field: 'question' | 'overallNote') =>
+    (draft.values[field] === draft.opened[field] ? current : draft.values)[
+      field
+    ]
+  const written = draft.values.notes.filter(
+    ({ text }, index) => text !== draft.opened.notes[index]?.text,
+  )
+  const unstored = differenceBy(written, current.notes, ({ id }) => id)
+  const others = current.notes.filter(
+    ({ cardId, text }) =>
+      text !== '' || !unstored.some((note) => note.cardId === cardId),
+  )
+  const notes = sortBy(
+    [...others, ...unstored.map((note) => ({ ...note, text: '' }))],
+    [({ cardId }) => current.notes.findIndex((note) => note.cardId === cardId)],
+  )
+  return {
+    opened: { ...current, notes },
+    values: {
+      question: textOf('question'),
+      notes: notes.map(
+        (note) => written.find(({ id }) => id === note.id) ?? note,
+      ),
+      overallNote: textOf('overallNote'),
+    },
+  }
+}
 
 const drawRules = editValuesSchema.extend({
   notes: z.array(

@@ -7,7 +7,7 @@ import { getReading } from '@/data/reading-reads'
 import { editReading, saveManualReading } from '@/data/reading-writes'
 import { allRecords } from '@/data/record-reads'
 import { localDay } from '@/lib/calendar'
-import { changesIn, editValuesOf } from '@/lib/reading-forms'
+import { changesIn, editValuesOf, resumeEdit } from '@/lib/reading-forms'
 import { nameInReading } from '@/lib/reading-wording'
 import { removeTestDecks } from '../../../../test/stand-ins/test-deck'
 import { openReadingDeck } from './reading-deck'
@@ -116,4 +116,48 @@ test('a reading that arrives before its cards shows its notes, and calls no card
   const [first] = (await getReading(other.storage, id)).cards
   expect(nameInReading(first)).toBe('A card that is not on this device yet')
   expect(first.notes).toMatchObject([{ text: 'One' }])
+})
+
+describe('an edit that is taken up again after the reading has changed', () => {
+  async function resumeAfter(typed, changes) {
+    const opened = editValuesOf(await getReading(storage, id), randomUUID)
+    const notes = opened.notes.map((note, at) => ({
+      ...note,
+      text: typed[at] ?? note.text,
+    }))
+    const draft = { opened, values: { ...opened, question: 'Why?', notes } }
+    const saveElsewhere = await openForm()
+    await saveElsewhere(changes)
+    return resumeEdit(
+      editValuesOf(await getReading(storage, id), randomUUID),
+      draft,
+    )
+  }
+  const save = (edit) =>
+    editReading(storage, { entity: 'reading', id, ...changesIn(edit) })
+
+  test('shows the newer text in each field that was left alone', async () => {
+    const edit = await resumeAfter(
+      { 0: 'Mine', 2: 'New' },
+      { overallNote: 'All, and more', notes: { 1: 'Theirs' } },
+    )
+    expect(edit.values).toMatchObject({
+      question: 'Why?',
+      overallNote: 'All, and more',
+      notes: ['Mine', 'Theirs', 'New', ''].map((text) => ({ text })),
+    })
+    await save(edit)
+    expect(await noteTexts()).toEqual([['Mine'], ['Theirs'], ['New'], []])
+  })
+
+  test('keeps what was typed where a note has been deleted or added since', async () => {
+    await save(
+      await resumeAfter(
+        { 0: 'Mine', 2: 'New' },
+        { notes: { 0: '', 2: 'Theirs' } },
+      ),
+    )
+    const texts = (await noteTexts()).map((notes) => notes.sort())
+    expect(texts).toEqual([['Mine'], ['Two'], ['New', 'Theirs'], []])
+  })
 })

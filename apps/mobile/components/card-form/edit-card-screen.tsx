@@ -1,5 +1,4 @@
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useState } from 'react'
 import { EmptyState } from '@/components/ui/empty-state'
 import { ErrorState } from '@/components/ui/error-state'
 import { Loading } from '@/components/ui/loading'
@@ -7,6 +6,7 @@ import { ScrollScreen } from '@/components/ui/screen'
 import type { Card } from '@/data/card-reads'
 import { useCardDraft } from '@/hooks/use-card-draft'
 import { useCardForm } from '@/hooks/use-card-form'
+import { useFirstRead } from '@/hooks/use-first-read'
 import { useGoBack } from '@/hooks/use-go-back'
 import { changedDetails } from '@/lib/card-form'
 import type { CardDraft } from '@/store/card-drafts'
@@ -49,9 +49,7 @@ function EditCardForm({ opened, card, draft }: FormProps) {
 export function EditCardScreen({ id }: { id: string }) {
   const draft = useCardDraft(id)
   const { data: card, error, isFetching, refetch } = useCardQuery(id)
-  // Kept, so that a synced edit or deletion takes nothing out of an open form.
-  const [opened, setOpened] = useState<Card>()
-  if (!opened && card && !isFetching) setOpened(card)
+  const opened = useFirstRead({ data: card, isFetching })
 
   if (opened && draft)
     return <EditCardForm opened={opened} card={card ?? opened} draft={draft} />

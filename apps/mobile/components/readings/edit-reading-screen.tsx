@@ -7,6 +7,7 @@ import { ScrollScreen } from '@/components/ui/screen'
 import type { SavedReading } from '@/data/reading-reads'
 import { editDraftOf } from '@/data/reading-writes'
 import { type Draft, useDraft } from '@/hooks/use-draft'
+import { useFirstRead } from '@/hooks/use-first-read'
 import { useGoBack } from '@/hooks/use-go-back'
 import { useKeptForm } from '@/hooks/use-kept-form'
 import { useOnLeave } from '@/hooks/use-on-leave'
@@ -17,6 +18,7 @@ import {
   type ReadingEditDraft,
   changesIn,
   editValuesOf,
+  resumeEdit,
 } from '@/lib/reading-forms'
 import { useEditReadingMutation, useReadingQuery } from '@/store/readings'
 import { GoneReading } from './gone-reading'
@@ -27,11 +29,9 @@ import { SaveFooter } from './save-footer'
 const TITLE = 'Edit Reading'
 
 export function EditReadingScreen({ id }: { id: string }) {
-  const { data, error, refetch } = useReadingQuery(id)
+  const { data, error, isFetching, refetch } = useReadingQuery(id)
   const draft = useDraft(useMemo(() => editDraftOf(id), [id]))
-  // As first read, so that neither an edit nor a deletion from elsewhere disturbs the form.
-  const [reading, setReading] = useState(data)
-  if (data && !reading) setReading(data)
+  const reading = useFirstRead({ data, isFetching })
 
   if (reading && draft.value !== undefined) {
     return <EditForm reading={reading} draft={draft} />
@@ -58,8 +58,8 @@ function EditForm({ reading, draft }: Props) {
   const goBack = useGoBack(`/readings/${id}`)
   const guard = useLeaveGuard(Boolean(draft.value))
   const [editReading] = useEditReadingMutation()
-  const [opened] = useState(
-    () => draft.value?.opened ?? editValuesOf(reading, crypto.uuid),
+  const [{ opened, values: defaultValues }] = useState(() =>
+    resumeEdit(editValuesOf(reading, crypto.uuid), draft.value),
   )
 
   // Leaving asks first, so the draft outlives only an app that was ended.
@@ -67,7 +67,7 @@ function EditForm({ reading, draft }: Props) {
   useOnLeave(useCallback(() => change(() => null), [change]))
 
   const { control, ...saving } = useKeptForm<EditValues>({
-    defaultValues: draft.value?.values ?? opened,
+    defaultValues,
     rules: EDIT_RULES[entity],
     keep: (values) =>
       change(() => (isEqual(values, opened) ? null : { opened, values })),

@@ -1,5 +1,6 @@
 import { TEXT_LIMITS } from '@tornleaf/schemas'
 import { Button } from '@/components/ui/button'
+import { Notice } from '@/components/ui/notice'
 import { ScrollScreen } from '@/components/ui/screen'
 import { TextField } from '@/components/ui/text-field'
 import { READING_IN_PROGRESS } from '@/data/drafts'
@@ -40,6 +41,7 @@ export function RandomReadingScreen() {
         <Button label="Deal" busy={deal.busy} onPress={() => deal.run()} />
       }
     >
+      <Notice tone="warning" message={question.warning} />
       <TextField
         label="Question"
         placeholder="What would you like to ask your cards?"
