@@ -4,7 +4,7 @@ import { type Card, selectCards } from './card-reads'
 import { isLive } from './sql'
 import type { Storage } from './storage'
 import { type FileCondition, conditionOf, storedFile } from './stored-files'
-import { isSyncing } from './sync-state'
+import { absenceOfPicture } from './sync-state'
 import { cards, originals } from './tables'
 
 export interface ImageFault {
@@ -47,7 +47,7 @@ export async function checkImages(
   storage: Storage,
   control: JobControl,
 ): Promise<ImageCheck> {
-  const syncing = await storage.read(isSyncing)
+  const absence = await storage.read(absenceOfPicture)
   const deck = await storage.read((db) =>
     selectCards(db).where(isLive(cards)).orderBy(cards.nameFolded),
   )
@@ -60,8 +60,7 @@ export async function checkImages(
       control.report({ done, total: deck.length })
       conditions.set(sha256, await checkOriginal(storage, sha256))
     }
-    const condition =
-      conditions.get(sha256) ?? (syncing ? 'syncing' : 'missing')
+    const condition = conditions.get(sha256) ?? absence
     if (condition !== 'whole') faults.push({ card, fault: condition })
   }
   return { cardsChecked: deck.length, faults }

@@ -26,10 +26,15 @@ export async function updateSyncState(
   await db.update(syncState).set(changes)
 }
 
-/** Whether a picture that this device lacks can still arrive. */
+/** On and paired. */
 export async function isSyncing(db: Db): Promise<boolean> {
   const { enabled, spaceId } = await readSyncState(db)
   return enabled && spaceId !== null
+}
+
+/** What to call a picture that this device has never held. */
+export async function absenceOfPicture(db: Db): Promise<'syncing' | 'missing'> {
+  return (await isSyncing(db)) ? 'syncing' : 'missing'
 }
 
 /** The one recovery: pull everything again, and offer the server everything. */

@@ -4,6 +4,8 @@ import { setTimeout as delay } from 'node:timers/promises'
 import { PDFDocument } from 'pdf-lib'
 import sharp from 'sharp'
 import { addNote } from '@/data/notes'
+import { updateSyncState } from '@/data/sync-state'
+import { originals } from '@/data/tables'
 import { createPdf } from '@/export/pdf/create-pdf'
 import { MAX_PART_BYTES } from '@/export/pdf/parts'
 import { PART_TIME_LIMIT_MS } from '@/export/pdf/print-part'
@@ -143,3 +145,23 @@ test('A choice that holds nothing is refused', async () => {
     exportCards(await openTestDeck(), pageForEachSection),
   ).rejects.toThrow('nothing to export')
 })
+
+test.each([
+  ['Image syncing', 'on'],
+  ['Image missing', 'off'],
+])(
+  'A picture that has not arrived prints as “%s” with sync %s',
+  async (words, sync) => {
+    const deck = await deckOfOne()
+    await deck.storage.write(async ({ db }) => {
+      await db.delete(originals)
+      await updateSyncState(db, {
+        enabled: sync === 'on',
+        spaceId: randomUUID(),
+      })
+    })
+    const render = jest.fn(pageForEachSection)
+    await exportCards(deck, render)
+    expect(render.mock.calls[0][0]).toContain(words)
+  },
+)

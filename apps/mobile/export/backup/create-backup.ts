@@ -32,7 +32,7 @@ import { BLOCK_BYTES } from './zip-streams'
 import { MAX_ZIP_ENTRIES, type NewEntry, writeZip } from './zip-writer'
 
 /** Past 4 GB, jszip writes a broken file with no error. */
-export const PART_BYTES = 3.5 * 1024 ** 3
+const PART_BYTES = 3.5 * 1024 ** 3
 
 // An entry's two headers, each with its name.
 const ENTRY_OVERHEAD = 256
@@ -164,7 +164,7 @@ export async function createBackup(
   // Sync or a purge could otherwise remove an original before its turn comes.
   return storage.changeFiles(async () => {
     const snapshot = await storage.read(takeSnapshot)
-    const { records, pictures, syncIsOn } = snapshot
+    const { records, pictures, absence } = snapshot
     const whole = new Set(pictures.map(({ sha256 }) => sha256))
     const pictureOf = new Map(
       imageRecords(records).map(({ id, payload }) => [id, payload.sha256]),
@@ -178,7 +178,7 @@ export async function createBackup(
         if (whole.has(sha256)) return null
         const condition = conditions.get(sha256)
         if (condition === 'changed') return 'damaged'
-        return !condition && syncIsOn ? 'syncing' : 'missing'
+        return condition ? 'missing' : absence
       }),
     }
   })

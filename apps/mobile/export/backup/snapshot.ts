@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm'
 import type { Db } from '@/data/database'
 import { READING_IN_PROGRESS, readDraft } from '@/data/drafts'
 import { allRecords } from '@/data/record-reads'
-import { isSyncing } from '@/data/sync-state'
+import { absenceOfPicture } from '@/data/sync-state'
 import { cardImages, originals } from '@/data/tables'
 
 /** Each original on this device that a card has, deleted cards included. */
@@ -29,7 +29,7 @@ export async function takeSnapshot(db: Db) {
     records: await allRecords(db),
     readingInProgress: await readDraft(db, READING_IN_PROGRESS),
     pictures: (await heldPictures(db)).filter(({ damaged }) => !damaged),
-    syncIsOn: await isSyncing(db),
+    absence: await absenceOfPicture(db),
   }
 }
 

@@ -3,6 +3,7 @@ import type { Card } from '@/data/card-reads'
 import type { PictureFacts } from '@/data/originals'
 import type { Storage } from '@/data/storage'
 import { readWholeFile, storedFile } from '@/data/stored-files'
+import { absenceOfPicture } from '@/data/sync-state'
 import { discardTemporary, incomingFile } from '@/data/temporary-files'
 import { isDiskFull } from '@/lib/errors'
 import { FORMAT_TRAITS, fitLongEdge } from '@/lib/image-formats'
@@ -10,7 +11,7 @@ import type { AppFile } from '@/lib/services'
 
 export type PrintCopy =
   | { dataUri: string; lying: boolean }
-  | { absent: 'missing' | 'undrawable' | 'deleted' }
+  | { absent: 'missing' | 'syncing' | 'undrawable' | 'deleted' }
 
 interface Scaling {
   path: string
@@ -88,7 +89,7 @@ export async function printCopyOf(
   { image, files }: Pick<Card, 'image' | 'files'>,
   { picturesOnPage }: { picturesOnPage: number },
 ): Promise<PrintCopy> {
-  if (!image || !files) return { absent: 'missing' }
+  if (!image || !files) return { absent: await storage.read(absenceOfPicture) }
   const { originalPath: path, thumbPath } = files
   if ((await storage.files.size(storedFile(path))) === null)
     return { absent: 'missing' }

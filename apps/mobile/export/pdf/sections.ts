@@ -12,6 +12,7 @@ import type { PrintCopy } from './print-copies'
 
 const ABSENCES = {
   missing: 'Image missing',
+  syncing: 'Image syncing',
   undrawable: 'This device cannot show this image',
   deleted: 'Deleted card',
 }
