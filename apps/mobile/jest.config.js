@@ -33,20 +33,7 @@ module.exports = {
       testMatch: [
         '<rootDir>/__tests__/{lib,data,export,sync,store,release}/**/*.test.ts',
       ],
-      transform: {
-        '\\.ts$': [
-          'ts-jest',
-          {
-            tsconfig: {
-              module: 'commonjs',
-              moduleResolution: 'node10',
-              customConditions: null,
-              target: 'es2022',
-            },
-            diagnostics: false,
-          },
-        ],
-      },
+      transform: require('@tornleaf/typescript-config/ts-jest'),
       moduleNameMapper,
     },
     phoneProject('ios'),
