@@ -1,64 +1,32 @@
-import { SUITS } from '@tornleaf/schemas'
 import { noop } from 'es-toolkit/function'
-import { z } from 'zod'
+import {
+  type FormId,
+  OPEN_PICKER,
+  type OpenPicker,
+  typedIn,
+} from '@/data/card-drafts'
 import type { Transaction } from '@/data/database'
-import { type DraftSlot, keepDraft, putDraft, readDraft } from '@/data/drafts'
+import { type DraftSlot, putDraft } from '@/data/drafts'
 import type { CardFormValues } from '@/lib/card-form'
 import type { PickedFile } from '@/lib/services'
 import type { AppThunk } from '.'
+import { changeDraft, loadDraft } from './drafts'
 
-/** The card being edited, or null for Add Card. */
-export type FormId = string | null
+export type { FormId }
 
 /** What a form held when the system ended the app. */
 export interface CardDraft {
-  /** Only the fields that were changed. */
   typed: Partial<CardFormValues>
   files: PickedFile[]
 }
 
-interface OpenPicker {
-  formId: FormId
-  /** The form's pictures. The pick replaces the first. */
-  held: PickedFile[]
-}
-
-const typedSchema = z
-  .object({
-    name: z.string(),
-    dateMade: z.string(),
-    suit: z.enum(SUITS),
-    statement: z.string(),
-  })
-  .partial()
-
-function typedIn(formId: FormId): DraftSlot<CardDraft['typed']> {
-  return { key: `card-form/${formId ?? 'new'}`, schema: typedSchema }
-}
-
-const OPEN_PICKER: DraftSlot<OpenPicker> = {
-  key: 'card-form/picker',
-  schema: z.object({
-    formId: z.string().nullable(),
-    held: z.array(
-      z.object({
-        area: z.literal('picked'),
-        uri: z.string(),
-        name: z.string(),
-      }),
-    ),
-  }),
-}
-
 // A draft is a safety net. When it fails, as on a full disk, the form must still work.
 function keep<T>(slot: DraftSlot<T>, value: T | null): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { storage }) =>
-    keepDraft(storage, slot, value).catch(noop)
+  return (dispatch) => dispatch(changeDraft(slot, () => value)).catch(noop)
 }
 
 function read<T>(slot: DraftSlot<T>): AppThunk<Promise<T | null>> {
-  return (_dispatch, _getState, { storage }) =>
-    storage.read((db) => readDraft(db, slot)).catch(() => null)
+  return (dispatch) => dispatch(loadDraft(slot)).catch(() => null)
 }
 
 export const keepTyped = (formId: FormId, typed: CardDraft['typed']) =>

@@ -25,10 +25,11 @@ export function selectDraft<T>(state: AppState, slot: DraftSlot<T>): T | null {
   return (state.drafts[slot.key] ?? null) as T | null
 }
 
-export function loadDraft<T>(slot: DraftSlot<T>): AppThunk<Promise<void>> {
+export function loadDraft<T>(slot: DraftSlot<T>): AppThunk<Promise<T | null>> {
   return async (dispatch, _getState, { storage }) => {
     const value = await storage.read((db) => readDraft(db, slot))
     dispatch(draftChanged({ key: slot.key, value }))
+    return value
   }
 }
 
