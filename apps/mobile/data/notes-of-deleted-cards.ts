@@ -11,7 +11,7 @@ import { findRecords, selectRecords } from './record-reads'
 import { isLive } from './sql'
 import { cards, notes, tombstones } from './tables'
 
-export interface NoteOfDeletedCard {
+interface NoteOfDeletedCard {
   note: FullRecord<'note'>
   standing: ReturnType<typeof standingOfNote>
   ownersPurged: boolean

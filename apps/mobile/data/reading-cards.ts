@@ -1,4 +1,4 @@
-import { recordKey } from '@tornleaf/schemas'
+import { cardNameOf, recordKey } from '@tornleaf/schemas'
 import { and } from 'drizzle-orm'
 import { type Card, selectCards } from './card-reads'
 import type { Db } from './database'
@@ -30,11 +30,11 @@ export async function lookUpCards(
     ids.filter((id) => !live.has(id)).map((id) => ({ entity: 'card', id })),
   )
   return (id) => {
-    const payload = gone.get(recordKey({ entity: 'card', id }))?.payload
+    const record = gone.get(recordKey({ entity: 'card', id }))
     return {
       id,
       card: live.get(id) ?? null,
-      lastName: payload && 'name' in payload ? payload.name : null,
+      lastName: record ? cardNameOf(record) : null,
     }
   }
 }

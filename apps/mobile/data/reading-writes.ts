@@ -25,7 +25,7 @@ export function editDraftOf(readingId: string): DraftSlot<ReadingEditDraft> {
   return { key: `reading-edit/${readingId}`, schema: readingEditDraftSchema }
 }
 
-export interface NewReading {
+interface NewReading {
   id: string
   question: string
   readingDate: string
@@ -84,7 +84,7 @@ export function saveManualReading(
   })
 }
 
-export interface ReadingEdit extends ReadingChanges {
+interface ReadingEdit extends ReadingChanges {
   entity: 'reading' | 'draw'
   id: string
 }

@@ -1,4 +1,9 @@
-import { type DeletableEntity, DAY_MS, purgeCutoff } from '@tornleaf/schemas'
+import {
+  type DeletableEntity,
+  DAY_MS,
+  cardNameOf,
+  purgeCutoff,
+} from '@tornleaf/schemas'
 import { type SQLWrapper, isNotNull, sql } from 'drizzle-orm'
 import { orderBy } from 'es-toolkit/array'
 import { type Card, selectCards } from './card-reads'
@@ -79,10 +84,7 @@ export function listRecentlyDeleted(storage: Storage): Promise<DeletedItem[]> {
       ),
     )
     const namesById = new Map(
-      [...named.values()].map(({ id, payload }) => [
-        id,
-        'name' in payload ? payload.name : null,
-      ]),
+      [...named.values()].map((record) => [record.id, cardNameOf(record)]),
     )
 
     return rows.map(({ entity, id, cardId, text, tombstonedAt }) => ({

@@ -11,7 +11,7 @@ import type { SQL } from 'drizzle-orm'
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { pick } from 'es-toolkit/object'
 import type { Db } from './database'
-import { isAmong } from './sql'
+import { NO_LIMIT, isAmong } from './sql'
 import { cardImages, cards, draws, notes, readings, tombstones } from './tables'
 
 export const RECORD_TABLES = {
@@ -26,8 +26,6 @@ export interface RecordName<E extends Entity = Entity> {
   entity: E
   id: string
 }
-
-const NO_LIMIT = -1
 
 /** An entity's rows in the form in which they travel. */
 export async function selectRecords<E extends Entity>(

@@ -16,6 +16,8 @@ export function useDates() {
       formatPeriod: (period: Period) => formatPeriod(period, locale),
       formatDay: (day: string, style?: MonthStyle) =>
         formatDay(day, locale, style),
+      formatDayOf: (stamp: string, style?: MonthStyle) =>
+        formatDay(localDay(stamp), locale, style),
     }
   }, [services])
 }

@@ -8,6 +8,7 @@ import {
 } from '@tornleaf/schemas'
 import { pickBy } from 'es-toolkit/object'
 import { z } from 'zod'
+import { periodMade } from './calendar'
 import { type DateContext, typedPeriod } from './date-input'
 import { formatPeriod } from './date-wording'
 import type { Locale } from './services'
@@ -32,15 +33,10 @@ export function blankCard(today: string): Details {
   }
 }
 
-export function formValuesOf(
-  { name, dateMade, datePrecision, suit, statement }: Details,
-  locale: Locale,
-): CardFormValues {
-  const date = formatPeriod(
-    { firstDay: dateMade, precision: datePrecision },
-    locale,
-  )
-  return { name, dateMade: date, suit, statement }
+export function formValuesOf(details: Details, locale: Locale): CardFormValues {
+  const { name, suit, statement } = details
+  const dateMade = formatPeriod(periodMade(details), locale)
+  return { name, dateMade, suit, statement }
 }
 
 /** Cards that go in together were often made together, so only the date carries over. */
@@ -54,17 +50,13 @@ export function valuesForNextCard({
 export function cardFormSchema(opened: Details, dates: DateContext) {
   // A date that was left alone stands, though a device in another time zone may have set it to our tomorrow.
   const openedDate = formValuesOf(opened, dates.locale).dateMade
-  const openedPeriod = {
-    firstDay: opened.dateMade,
-    precision: opened.datePrecision,
-  }
   return z
     .object({
       name: typed(nameText),
       dateMade: z
         .string()
         .transform((text) => (text === openedDate ? undefined : text))
-        .pipe(typedPeriod(dates).default(openedPeriod)),
+        .pipe(typedPeriod(dates).default(periodMade(opened))),
       suit: z.enum(SUITS),
       statement: typed(statementText),
     })

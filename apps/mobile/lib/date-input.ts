@@ -16,7 +16,7 @@ export interface DateRules {
   allowFuture?: boolean
 }
 
-export type DateReading =
+type DateReading =
   | { period: Period; problem?: undefined }
   | { period?: undefined; problem: string }
 

@@ -16,17 +16,21 @@ export function purgeCutoff(now: number): string {
   return new Date(now - DAYS_UNTIL_PURGE * DAY_MS).toISOString()
 }
 
+/** Null for any record but a card, which keeps its name after the purge. */
+export function cardNameOf({ payload }: ChangeRecord): string | null {
+  return 'name' in payload ? payload.name : null
+}
+
 export function toBareTombstone(
   record: FullRecord<DeletableEntity> | BareTombstone,
 ): BareTombstone {
-  const { entity, id, updatedAt, deviceId, payload } = record
-  const name = 'name' in payload ? payload.name : null
+  const { entity, id, updatedAt, deviceId } = record
   return {
     entity,
     id,
     updatedAt,
     deviceId,
-    payload: { deleted: true, purged: true, name },
+    payload: { deleted: true, purged: true, name: cardNameOf(record) },
   }
 }
 

@@ -3,7 +3,6 @@ import { Panel } from '@/components/ui/panel'
 import { Text } from '@/components/ui/text'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import { useDates } from '@/hooks/use-dates'
-import { localDay } from '@/lib/calendar'
 import { countOf } from '@/lib/wording'
 import type { Restored } from '@/store/backup'
 import { describeCounts } from './wording'
@@ -12,7 +11,7 @@ const ifAny = (count: number, noun: string) =>
   count > 0 ? countOf(count, noun) : null
 
 export function RestoreReport(restored: Restored) {
-  const { formatDay } = useDates()
+  const { formatDayOf } = useDates()
   const { part, partCount, createdAt } = restored
   const title =
     partCount > 1 ? `Part ${part} of ${partCount} restored` : 'Backup restored'
@@ -33,7 +32,7 @@ export function RestoreReport(restored: Restored) {
     <Panel className="gap-2.5">
       <View className="gap-0.5">
         <Text variant="heading">{title}</Text>
-        <Text variant="caption">Made on {formatDay(localDay(createdAt))}</Text>
+        <Text variant="caption">Made on {formatDayOf(createdAt)}</Text>
       </View>
       <View role="list" className="gap-2.5">
         {rows.map(([label, value]) => (

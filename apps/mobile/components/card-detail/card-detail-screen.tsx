@@ -17,7 +17,7 @@ import { shareOriginal } from '@/export/share-original'
 import { useAction } from '@/hooks/use-action'
 import { type Browsing, useBrowsing } from '@/hooks/use-browsing'
 import { useServices } from '@/hooks/use-services'
-import { formatNumber } from '@/lib/wording'
+import { IF_DELETED_LATELY, outOf } from '@/lib/wording'
 import { FITTED, type Zoom } from '@/lib/zoom'
 import { useCardQuery } from '@/store/cards'
 import { CardPanes } from './card-panes'
@@ -74,7 +74,7 @@ function CardDetail({
         <>
           {browsing && (
             <Text variant="muted" aria-live="polite" className="grow">
-              {`${formatNumber(browsing.position)} of ${formatNumber(browsing.total)}`}
+              {outOf(browsing.position, browsing.total)}
             </Text>
           )}
           <IconButton
@@ -126,7 +126,7 @@ function GoneCard({ browsing }: { browsing: Browsing | null }) {
       level={1}
       icon={RectangleVertical}
       title="This card is not in your deck"
-      message="If it was deleted in the last 30 days, Recently deleted in Settings can bring it back."
+      message={IF_DELETED_LATELY}
     >
       <Button label="Go to your deck" onPress={() => router.dismissTo('/')} />
       {browsing?.goToNext && (

@@ -1,10 +1,10 @@
-import { DAYS_UNTIL_PURGE } from '@tornleaf/schemas'
 import { useNavigation, useRouter } from 'expo-router'
 import Trash from 'lucide-react-native/icons/trash-2'
 import { useState } from 'react'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import type { Card } from '@/data/card-reads'
+import { IN_RECENTLY_DELETED } from '@/lib/wording'
 import { useDeleteRecordMutation } from '@/store/cards'
 
 interface Props {
@@ -40,7 +40,7 @@ export function DeleteCard({ card: { id, name }, leave }: Props) {
       <ConfirmDialog
         visible={asking}
         title="Delete this card?"
-        message={`“${name}” and its notes stay in Recently deleted, under Settings, for ${DAYS_UNTIL_PURGE} days. Readings that it is part of are kept.`}
+        message={`“${name}” and its notes stay ${IN_RECENTLY_DELETED}. Readings that it is part of are kept.`}
         confirmLabel="Delete"
         destructive
         onConfirm={() => deleteRecord({ entity: 'card', id }).unwrap()}

@@ -9,6 +9,7 @@ import { useCardForm } from '@/hooks/use-card-form'
 import { useFirstRead } from '@/hooks/use-first-read'
 import { useGoBack } from '@/hooks/use-go-back'
 import { changedDetails } from '@/lib/card-form'
+import { IF_DELETED_LATELY } from '@/lib/wording'
 import type { CardDraft } from '@/store/card-drafts'
 import { useCardQuery, useEditCardMutation } from '@/store/cards'
 import { SingleCardForm } from './single-card-form'
@@ -61,7 +62,7 @@ export function EditCardScreen({ id }: { id: string }) {
         <EmptyState
           icon={SearchX}
           title="This card is not in your deck"
-          message="If it was deleted, look in Recently deleted, under Settings."
+          message={IF_DELETED_LATELY}
         />
       ) : (
         <Loading />

@@ -1,5 +1,5 @@
 import type { ExportChoice } from '@/export/pdf/contents'
-import { nameInReading } from '@/lib/reading-wording'
+import { titleOfReading } from '@/lib/reading-wording'
 import { countOf, formatNumber } from '@/lib/wording'
 import type { Exportable } from '@/store/pdf-export'
 
@@ -50,9 +50,7 @@ export function wordChoices({
     {
       value: 'reading',
       label: 'One reading',
-      holds: reading
-        ? reading.question || reading.cards.map(nameInReading).join()
-        : 'None chosen',
+      holds: reading ? titleOfReading(reading) : 'None chosen',
       whyEmpty: reading ? null : (noReadings ?? NOT_CHOSEN),
     },
   ]

@@ -1,10 +1,9 @@
 import Share from 'lucide-react-native/icons/share'
 import { useState } from 'react'
 import { Button } from '@/components/ui/button'
-import { ErrorState } from '@/components/ui/error-state'
 import { JobProgress } from '@/components/ui/job-progress'
-import { Loading } from '@/components/ui/loading'
 import { Notice } from '@/components/ui/notice'
+import { PendingScreen } from '@/components/ui/pending-screen'
 import { ScrollScreen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import type { ExportChoice } from '@/export/pdf/contents'
@@ -30,13 +29,8 @@ export function ExportScreen({ initialChoice, initialReadingId }: Props) {
   const { data, error, refetch } = useExportableQuery({ search, readingId })
   const pdf = usePdfExport()
 
-  if (!data) {
-    return (
-      <ScrollScreen title="Export">
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
-      </ScrollScreen>
-    )
-  }
+  if (!data)
+    return <PendingScreen title="Export" error={error} onRetry={refetch} />
 
   const running = pdf.state.status === 'running'
   const choices = wordChoices(data)

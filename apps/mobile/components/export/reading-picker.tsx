@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { View } from 'react-native'
 import { ReadingRow } from '@/components/readings/reading-row'
 import { Dialog } from '@/components/ui/dialog'
@@ -8,8 +8,7 @@ import { List } from '@/components/ui/list'
 import { Loading } from '@/components/ui/loading'
 import { Notice } from '@/components/ui/notice'
 import { TextField } from '@/components/ui/text-field'
-import { useLoadMore } from '@/hooks/use-load-more'
-import { useReadingPagesInfiniteQuery } from '@/store/readings'
+import { useReadingResults } from '@/hooks/use-reading-results'
 
 interface Props {
   visible: boolean
@@ -27,13 +26,12 @@ export function ReadingPicker({ onPick, ...dialog }: Props) {
 
 function PickableReadings({ onPick }: Pick<Props, 'onPick'>) {
   const [words, setWords] = useState('')
-  const query = useReadingPagesInfiniteQuery({
+  const { query, readings, loadMore } = useReadingResults({
     words: words.trim(),
     from: null,
     to: null,
   })
-  const readings = useMemo(() => query.data?.pages.flat() ?? [], [query.data])
-  const loadMore = useLoadMore(readings, query)
+
   return (
     <>
       <View className="px-4 pb-3">

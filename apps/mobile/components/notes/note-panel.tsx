@@ -7,7 +7,6 @@ import { Panel } from '@/components/ui/panel'
 import { Text } from '@/components/ui/text'
 import type { Note } from '@/data/notes'
 import { useDates } from '@/hooks/use-dates'
-import { localDay } from '@/lib/calendar'
 import { SOURCE_NAMES } from '@/lib/reading-wording'
 
 interface Props {
@@ -21,7 +20,7 @@ export const NotePanel = memo(function NotePanel({
   onEdit,
   onDelete,
 }: Props) {
-  const day = useDates().formatDay(localDay(note.createdAt), 'short')
+  const day = useDates().formatDayOf(note.createdAt, 'short')
   return (
     <Panel role="article" className="gap-0 pt-0">
       <View className="z-10 -mb-2 -mr-3 min-h-11 flex-row items-center">

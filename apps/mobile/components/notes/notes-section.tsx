@@ -1,4 +1,3 @@
-import { DAYS_UNTIL_PURGE } from '@tornleaf/schemas'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { View } from 'react-native'
@@ -9,6 +8,7 @@ import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { type Note, type OpenNote, isChanged } from '@/data/notes'
 import { useOpenNotes } from '@/hooks/use-open-notes'
+import { IN_RECENTLY_DELETED } from '@/lib/wording'
 import { useDeleteRecordMutation } from '@/store/cards'
 import { DiscardNoteDialog } from './discard-note-dialog'
 import { NoteEditor } from './note-editor'
@@ -79,7 +79,7 @@ export function NotesSection({ cardId }: { cardId: string }) {
       <ConfirmDialog
         visible={deleting !== null}
         title="Delete this note?"
-        message={`It leaves this card and any reading that it is part of, and stays in Recently deleted, under Settings, for ${DAYS_UNTIL_PURGE} days.`}
+        message={`It leaves this card and any reading that it is part of, and stays ${IN_RECENTLY_DELETED}.`}
         confirmLabel="Delete"
         destructive
         onConfirm={() =>

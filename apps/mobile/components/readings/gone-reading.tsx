@@ -1,9 +1,9 @@
-import { DAYS_UNTIL_PURGE } from '@tornleaf/schemas'
 import { useRouter } from 'expo-router'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { ScrollScreen } from '@/components/ui/screen'
+import { IF_DELETED_LATELY } from '@/lib/wording'
 
 export function GoneReading() {
   const router = useRouter()
@@ -12,7 +12,7 @@ export function GoneReading() {
       <EmptyState
         icon={BookOpen}
         title="This reading is not here"
-        message={`If it was deleted in the last ${DAYS_UNTIL_PURGE} days, Recently deleted in Settings can bring it back.`}
+        message={IF_DELETED_LATELY}
       >
         <Button
           label="Go to your readings"

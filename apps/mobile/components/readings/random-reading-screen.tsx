@@ -1,6 +1,7 @@
 import { TEXT_LIMITS } from '@tornleaf/schemas'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
+import { PendingScreen } from '@/components/ui/pending-screen'
 import { ScrollScreen } from '@/components/ui/screen'
 import { TextField } from '@/components/ui/text-field'
 import { READING_IN_PROGRESS } from '@/data/drafts'
@@ -9,7 +10,6 @@ import { useAction } from '@/hooks/use-action'
 import { useDraft } from '@/hooks/use-draft'
 import { useDealReadingMutation } from '@/store/readings'
 import { DealtReading, HEADER } from './dealt-reading'
-import { PendingScreen } from './pending-screen'
 
 /** The reading in progress, or else the question that starts one. */
 export function RandomReadingScreen() {

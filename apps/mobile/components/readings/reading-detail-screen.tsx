@@ -1,4 +1,3 @@
-import { DAYS_UNTIL_PURGE } from '@tornleaf/schemas'
 import { useRouter } from 'expo-router'
 import Share from 'lucide-react-native/icons/share'
 import Trash from 'lucide-react-native/icons/trash-2'
@@ -7,6 +6,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Panel } from '@/components/ui/panel'
+import { PendingScreen } from '@/components/ui/pending-screen'
 import { ScrollScreen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import type { SavedReading } from '@/data/reading-reads'
@@ -14,10 +14,10 @@ import { useOpenCard } from '@/hooks/use-browsing'
 import { useDates } from '@/hooks/use-dates'
 import { useGoBack } from '@/hooks/use-go-back'
 import { KIND_NAMES, MODE_NAMES } from '@/lib/reading-wording'
+import { IN_RECENTLY_DELETED } from '@/lib/wording'
 import { useDeleteRecordMutation } from '@/store/cards'
 import { useReadingQuery } from '@/store/readings'
 import { GoneReading } from './gone-reading'
-import { PendingScreen } from './pending-screen'
 import { SavedPosition } from './saved-position'
 
 const HEADER = { title: 'Reading', backTo: '/readings' } as const
@@ -66,7 +66,7 @@ export function ReadingDetailScreen({ id }: { id: string }) {
       <ConfirmDialog
         visible={asking}
         title="Delete this reading?"
-        message={`The notes on its cards stay on those cards. The reading itself stays in Recently deleted, under Settings, for ${DAYS_UNTIL_PURGE} days.`}
+        message={`The notes on its cards stay on those cards. The reading itself stays ${IN_RECENTLY_DELETED}.`}
         confirmLabel="Delete"
         destructive
         onConfirm={() => {

@@ -5,21 +5,22 @@ import { Text } from '@/components/ui/text'
 import type { ListedReading } from '@/data/reading-reads'
 import { useDates } from '@/hooks/use-dates'
 import { cn } from '@/lib/cn'
-import { KIND_NAMES, nameInReading } from '@/lib/reading-wording'
+import { KIND_NAMES, titleOfReading } from '@/lib/reading-wording'
 import { SmallFace } from './card-face'
 
 export const ReadingRow = memo(function ReadingRow({
-  reading: { entity, id, day, question, cards },
+  reading,
   onPick,
 }: {
   reading: ListedReading
   /** In place of opening the reading. */
   onPick?: (id: string) => void
 }) {
+  const { entity, id, day, cards } = reading
   const router = useRouter()
   const caption = `${useDates().formatDay(day, 'short')} · ${KIND_NAMES[entity]}`
   const oneCard = entity === 'draw'
-  const title = oneCard ? cards.map(nameInReading).join() : question
+  const title = titleOfReading(reading)
   return (
     <Pressable
       role={onPick ? 'button' : 'link'}

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Search from 'lucide-react-native/icons/search'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from '@/components/ui/button'
@@ -15,9 +15,8 @@ import { Loading } from '@/components/ui/loading'
 import { Screen } from '@/components/ui/screen'
 import { TextField } from '@/components/ui/text-field'
 import type { ListedReading } from '@/data/reading-reads'
-import { useLoadMore } from '@/hooks/use-load-more'
+import { useReadingResults } from '@/hooks/use-reading-results'
 import { EMPTY_RANGE } from '@/lib/date-range'
-import { useReadingPagesInfiniteQuery } from '@/store/readings'
 import { ReadingRow } from './reading-row'
 
 const idOf = ({ id }: ListedReading) => id
@@ -31,9 +30,7 @@ export function ReadingsScreen() {
   const [words, setWords] = useState('')
   const [range, setRange] = useState(EMPTY_RANGE)
   const filter = { words: words.trim(), from: range.from, to: range.to }
-  const query = useReadingPagesInfiniteQuery(filter)
-  const readings = useMemo(() => query.data?.pages.flat() ?? [], [query.data])
-  const loadMore = useLoadMore(readings, query)
+  const { query, readings, loadMore } = useReadingResults(filter)
 
   function clear() {
     setWords('')

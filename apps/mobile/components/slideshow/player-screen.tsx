@@ -12,7 +12,7 @@ import { usePlayback } from '@/hooks/use-playback'
 import { useSlideStrip } from '@/hooks/use-slide-strip'
 import { useAppSelector } from '@/hooks/use-store'
 import { cn } from '@/lib/cn'
-import { formatNumber } from '@/lib/wording'
+import { outOf } from '@/lib/wording'
 import { selectSlideshow } from '@/store/slideshow'
 import { PlayerControls } from './player-controls'
 import { Slide } from './slide'
@@ -47,7 +47,7 @@ export function PlayerScreen() {
         <View className={cn(bar, 'justify-between')}>
           <IconButton icon={X} label="Close" onPress={close} />
           <Text variant="muted" className="p-1 text-center">
-            {formatNumber(indexAt(step) + 1)} of {formatNumber(count)}
+            {outOf(indexAt(step) + 1, count)}
           </Text>
         </View>
         <GestureDetector gesture={swipe}>

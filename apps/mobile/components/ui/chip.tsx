@@ -13,7 +13,7 @@ interface ChipProps extends Omit<PressableProps, 'children' | 'role'> {
   mark?: ReactNode
 }
 
-export function Chip({ label, checked, mark, className, ...props }: ChipProps) {
+function Chip({ label, checked, mark, className, ...props }: ChipProps) {
   return (
     <Pressable
       aria-checked={checked}

@@ -1,5 +1,5 @@
 import type { LongJobState } from '@/hooks/use-long-job'
-import { formatNumber } from '@/lib/wording'
+import { outOf } from '@/lib/wording'
 import { Button } from './button'
 import { Notice } from './notice'
 import { Panel } from './panel'
@@ -27,10 +27,7 @@ export function JobProgress({
   if (state.status !== 'running') return null
 
   const { done, total } = state.progress ?? { done: 0, total: 0 }
-  const label =
-    total > 0
-      ? `${doing}: ${formatNumber(done)} of ${formatNumber(total)}`
-      : `${doing}…`
+  const label = total > 0 ? `${doing}: ${outOf(done, total)}` : `${doing}…`
   return (
     <Panel>
       <ProgressBar label={label} done={done} total={total} />

@@ -5,7 +5,7 @@ import type { ChipOption } from './chip'
 import { Text } from './text'
 
 /** Never alone: colour is no name for a suit. */
-export function SuitDot({ suit }: { suit: Suit }) {
+function SuitDot({ suit }: { suit: Suit }) {
   return (
     <View
       className="h-2 w-2 rounded-full"

@@ -5,7 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native'
 import { usePalette } from '@/hooks/use-palette'
 import { useUncontrolledText } from '@/hooks/use-uncontrolled-text'
 import { cn } from '@/lib/cn'
-import { formatNumber } from '@/lib/wording'
+import { outOf } from '@/lib/wording'
 import { FieldMessage } from './field-message'
 import { Icon } from './icon'
 import { Text } from './text'
@@ -122,7 +122,7 @@ function Counter({ text, limit }: { text: string; limit: number }) {
       variant="caption"
       className={cn('text-right', count > limit && 'text-destructive')}
     >
-      {`${formatNumber(count)} of ${formatNumber(limit)}`}
+      {outOf(count, limit)}
     </Text>
   )
 }

@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/text'
 import { useDates } from '@/hooks/use-dates'
 import { usePairedDevices } from '@/hooks/use-paired-devices'
 import { useAskSync } from '@/hooks/use-sync'
-import { localDay } from '@/lib/calendar'
 import type { ListedDevice } from '@/sync/engine'
 import { SettingsSection } from '../settings-section'
 
@@ -49,9 +48,8 @@ function consequence({ device, isLast }: RowProps): string {
 function DeviceRow(props: RowProps) {
   const { deviceId, label, isThisDevice, pairedAt, lastSeenAt } = props.device
   const ask = useAskSync()
-  const { formatDay } = useDates()
+  const { formatDayOf } = useDates()
   const [asking, setAsking] = useState(false)
-  const dayOf = (stamp: string) => formatDay(localDay(Date.parse(stamp)))
   const name = isThisDevice ? 'this device' : label
   return (
     <View className="flex-row items-center gap-3">
@@ -59,9 +57,9 @@ function DeviceRow(props: RowProps) {
         <Text className="font-sans-medium">
           {isThisDevice ? `${label} (this device)` : label}
         </Text>
-        <Text variant="caption">Paired {dayOf(pairedAt)}</Text>
+        <Text variant="caption">Paired {formatDayOf(pairedAt)}</Text>
         {!isThisDevice && (
-          <Text variant="caption">Last seen {dayOf(lastSeenAt)}</Text>
+          <Text variant="caption">Last seen {formatDayOf(lastSeenAt)}</Text>
         )}
       </View>
       <Button
