@@ -11,6 +11,7 @@ import {
 } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { ActivityIndicator, View } from 'react-native'
+import { ScreenStackItem } from 'react-native-screens'
 import { deviceServices } from '@/device'
 import { Root } from '@/root'
 import { removeTestDecks } from '../../../../test/stand-ins/test-deck'
@@ -136,4 +137,15 @@ describe.each([
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull()
     expect(logged).toEqual([])
   })
+})
+
+test('A swipe across a card is not taken as Back', async () => {
+  const deck = await openReadingDeck(2)
+  const settle = await openApp(deck.services)
+
+  await act(async () => router.navigate(`/cards/${deck.ids[0]}`))
+  await settle()
+
+  const onTop = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)
+  expect(onTop.props.fullScreenSwipeEnabled).toBe(false)
 })

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router'
+import { Stack, useRouter } from 'expo-router'
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical'
 import Share from 'lucide-react-native/icons/share'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
@@ -24,6 +24,8 @@ import { CardPanes } from './card-panes'
 import { CardStage } from './card-stage'
 import { CardText } from './card-text'
 import { ZoomViewer } from './zoom-viewer'
+
+const BACK_FROM_EDGE_ONLY = { fullScreenGestureEnabled: false }
 
 export function CardDetailScreen({ id }: { id: string }) {
   const { data: card, error, refetch } = useCardQuery(id)
@@ -97,6 +99,8 @@ function CardDetail({
         </>
       }
     >
+      {/* From iOS 26 Back is a swipe anywhere, which would take the swipe to the previous card. */}
+      <Stack.Screen options={BACK_FROM_EDGE_ONLY} />
       {sharedId === card.id && (
         <Notice tone="error" message={share.error} className="mx-4 mb-2" />
       )}
