@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list'
-import { type ReactNode, memo, useCallback } from 'react'
+import { type ReactNode, memo, useCallback, useState } from 'react'
 import { View, useWindowDimensions } from 'react-native'
 import { ErrorState } from '@/components/ui/error-state'
 import { List } from '@/components/ui/list'
@@ -12,15 +12,15 @@ import { CardTile } from './card-tile'
 // With a tile's own margin, this makes the screen's gutter of 16.
 const EDGE = 10
 const GAP = 12
-// About a row. Each tile drawn out of sight delays a search's results.
-const DRAWN_BEYOND_SCREEN = 200
+const DRAWN_BEYOND_SCREEN = 250
 
 function columnsFor(width: number, fontScale: number): number {
   const narrowestTile = (width < 600 ? 100 : 124) * Math.max(1, fontScale)
   return Math.max(1, Math.floor((width - 2 * EDGE) / (narrowestTile + GAP)))
 }
 
-const idOf = (card: Card) => card.id
+// By place, so that new results fill the tiles where they stand and move none.
+const placeOf = (_card: Card, index: number) => String(index)
 
 interface Props {
   /** From useCardResults. */
@@ -47,6 +47,8 @@ export const CardGrid = memo(function CardGrid({
 }: Props) {
   const window = useWindowDimensions()
   const { size, onLayout } = useLayoutSize()
+  // A search is typed at the top, where each tile drawn out of sight delays its results.
+  const [atTop, setAtTop] = useState(true)
 
   const renderTile = useCallback<ListRenderItem<Card>>(
     ({ item }) => (
@@ -77,12 +79,15 @@ export const CardGrid = memo(function CardGrid({
     <View className="flex-1" onLayout={onLayout}>
       <List
         data={cards}
-        keyExtractor={idOf}
+        keyExtractor={placeOf}
         renderItem={renderTile}
         numColumns={columnsFor((size ?? window).width, window.fontScale)}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
-        drawDistance={DRAWN_BEYOND_SCREEN}
+        drawDistance={atTop ? 0 : DRAWN_BEYOND_SCREEN}
+        onScroll={({ nativeEvent }) =>
+          setAtTop(nativeEvent.contentOffset.y <= 0)
+        }
         keyboardDismissMode="on-drag"
         contentContainerStyle={{
           paddingHorizontal: EDGE,
