@@ -161,9 +161,11 @@ test('An edit that syncs in neither disturbs the typing nor is undone by Save', 
   await field(there, 'Note for card 1').fill('A better thought')
   await control(there, 'Save').click()
   // Reading Detail lies under the form.
-  await expect(here.getByText('What do I need?')).toBeAttached({
-    timeout: 60_000,
-  })
+  await expect(here.locator('h2', { hasText: 'What do I need?' })).toBeAttached(
+    {
+      timeout: 60_000,
+    },
+  )
   await here.keyboard.type('down')
   await control(here, 'Save').click()
 
