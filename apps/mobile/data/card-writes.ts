@@ -63,7 +63,7 @@ export async function addCard(
   return id
 }
 
-export interface CardEdit {
+interface CardEdit {
   id: string
   /** Only the fields that the user changed. */
   changes: Partial<CardDetails>

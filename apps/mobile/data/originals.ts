@@ -66,7 +66,7 @@ export async function keepOriginal(
   let scaling: Promise<NewThumbnail | null> | undefined
   try {
     await arrival.deliver(incoming)
-    // Scaling and hashing both run off the JavaScript thread, so they overlap.
+    // Begun first, since a phone decodes off the JavaScript thread while the copy is hashed.
     scaling = makeThumbnail(storage, incoming, picture)
     if ((await conditionOf(storage, incoming, picture)) !== 'whole')
       throw new PictureMismatchError()

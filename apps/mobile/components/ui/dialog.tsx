@@ -10,7 +10,7 @@ import { Text } from './text'
 
 const MARGIN = 12
 
-export interface DialogProps extends Omit<OverlayProps, 'label'> {
+interface DialogProps extends Omit<OverlayProps, 'label'> {
   title: string
   /** Buttons, in a row under the content. Without any, the dialog gets a Close button. */
   actions?: ReactNode

@@ -14,7 +14,7 @@ import { IconButton } from './icon-button'
 import { Text } from './text'
 
 /** Keeps lines short enough to read on a tablet. */
-export const READABLE_WIDTH = 'w-full max-w-2xl self-center'
+const READABLE_WIDTH = 'w-full max-w-2xl self-center'
 
 // Room under the caret for the field's edge, its message and a row of buttons.
 const KEYBOARD_CLEARANCE = 96
