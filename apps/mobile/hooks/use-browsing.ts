@@ -2,25 +2,21 @@ import { useFocusEffect, useRouter } from 'expo-router'
 import { useCallback } from 'react'
 import type { CardFilter } from '@/lib/card-filter'
 import { browsingEnded, selectBrowsedIds, startBrowsing } from '@/store/deck'
-import { useLatest } from './use-latest'
+import { useStableCallback } from './use-stable-callback'
 import { useAppDispatch, useAppSelector } from './use-store'
 
 /** Opens Card Detail, where Previous and Next walk this list until the user comes back. */
 export function useOpenCard(list: CardFilter | string[]) {
   const router = useRouter()
   const dispatch = useAppDispatch()
-  // Read at the tap, so that a keystroke in a search does not redraw every tile.
-  const latestList = useLatest(list)
 
   useFocusEffect(useCallback(() => void dispatch(browsingEnded()), [dispatch]))
 
-  return useCallback(
-    ({ id }: { id: string }) => {
-      router.navigate(`/cards/${id}`)
-      void dispatch(startBrowsing(latestList.current))
-    },
-    [dispatch, router, latestList],
-  )
+  // Stable, so that a keystroke in a search does not redraw every tile.
+  return useStableCallback(({ id }: { id: string }) => {
+    router.navigate(`/cards/${id}`)
+    void dispatch(startBrowsing(list))
+  })
 }
 
 export interface Browsing {

@@ -1,11 +1,11 @@
 import Search from 'lucide-react-native/icons/search'
-import { memo, useCallback } from 'react'
+import { memo } from 'react'
 import { View } from 'react-native'
 import { CheckboxChips } from '@/components/ui/chip'
 import { DateRangeFields } from '@/components/ui/date-range-fields'
 import { SUIT_OPTIONS } from '@/components/ui/suit'
 import { TextField } from '@/components/ui/text-field'
-import { useLatest } from '@/hooks/use-latest'
+import { useStableCallback } from '@/hooks/use-stable-callback'
 import type { SearchForm } from '@/lib/search-form'
 
 type Update = (part: Partial<SearchForm>) => void
@@ -20,10 +20,8 @@ interface Props {
 }
 
 export function SearchFilters({ value, onChange }: Props) {
-  const latest = useLatest({ value, onChange })
-  const update = useCallback<Update>(
-    (part) => latest.current.onChange({ ...latest.current.value, ...part }),
-    [latest],
+  const update: Update = useStableCallback((part) =>
+    onChange({ ...value, ...part }),
   )
   return (
     <View className="gap-3">

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list'
-import { View, type ViewProps } from 'react-native'
-import { useLatest } from '@/hooks/use-latest'
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native'
+import { useStableCallback } from '@/hooks/use-stable-callback'
 
 // Left on, a list jumps when a search is cleared, and hides what is added at its top.
 const NO_ANCHORING = { disabled: true }
@@ -10,8 +10,10 @@ const NO_ANCHORING = { disabled: true }
  * shortened list no longer has the old index, so the report goes to the latest handler.
  */
 function Cell({ onLayout, ...props }: ViewProps) {
-  const latest = useLatest(onLayout)
-  return <View {...props} onLayout={(event) => latest.current?.(event)} />
+  const report = useStableCallback((event: LayoutChangeEvent) =>
+    onLayout?.(event),
+  )
+  return <View {...props} onLayout={report} />
 }
 
 /** Draws only the items in sight. */
