@@ -147,7 +147,7 @@ test('A damaged original is named before sharing and after restoring, and an ear
   await page.reload()
   await control(page, 'Create backup').click()
   await expect(page.getByText('lacks 1 picture')).toBeVisible()
-  await expect(page.getByText('SunPicture damaged')).toBeVisible()
+  await expect(page.getByText('SunImage damaged')).toBeVisible()
   await expectAccessible(page)
   expect(shared).toBe(0)
   const lacking = await sharedFile(page, () =>
@@ -156,7 +156,7 @@ test('A damaged original is named before sharing and after restoring, and an ear
 
   await secondPage.goto('/settings/restore')
   await restore(secondPage, lacking.buffer)
-  await expect(secondPage.getByText('SunPicture missing')).toBeVisible()
+  await expect(secondPage.getByText('SunImage missing')).toBeVisible()
   await control(secondPage, 'See your deck').click()
   await expect(tile(secondPage, 'Sun')).toContainText('Image missing')
 

@@ -1,13 +1,11 @@
-import type { Payload } from '@tornleaf/schemas'
 import { localDay } from '@/lib/calendar'
+import type { CardDetails } from '@/lib/card-form'
 import { UserError } from '@/lib/errors'
 import type { Transaction } from './database'
 import { editRecord, saveRecord } from './edits'
 import { keepOriginal } from './originals'
 import type { PickedPicture } from './picked-picture'
 import type { Storage } from './storage'
-
-export type CardDetails = Omit<Payload<'card'>, 'createdAt' | 'deleted'>
 
 function refuseFutureDate(
   { clock }: Storage,

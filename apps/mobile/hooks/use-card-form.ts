@@ -1,8 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useEffect, useMemo } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
-import type { CardDetails } from '@/data/card-writes'
-import { cardFormSchema, changedFields, formValuesOf } from '@/lib/card-form'
+import {
+  type CardDetails,
+  cardFormSchema,
+  changedFields,
+  formValuesOf,
+} from '@/lib/card-form'
 import { type CardDraft, type FormId, keepTyped } from '@/store/card-drafts'
 import { useDates } from './use-dates'
 import { useAppDispatch } from './use-store'

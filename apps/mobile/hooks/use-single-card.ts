@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
-import type { CardDetails } from '@/data/card-writes'
 import type { PickedPicture } from '@/data/picked-picture'
+import type { CardDetails } from '@/lib/card-form'
 import type { PickedFile } from '@/lib/services'
 import type { CardDraft, FormId } from '@/store/card-drafts'
 import { inspectOrRelease, releasePicked } from '@/store/picked-files'

@@ -13,7 +13,7 @@ import { type DateContext, typedPeriod } from './date-input'
 import { formatPeriod } from './date-wording'
 import type { Locale } from './services'
 
-type Details = Omit<Payload<'card'>, 'createdAt' | 'deleted'>
+export type CardDetails = Omit<Payload<'card'>, 'createdAt' | 'deleted'>
 
 export interface CardFormValues {
   name: string
@@ -23,7 +23,7 @@ export interface CardFormValues {
   statement: string
 }
 
-export function blankCard(today: string): Details {
+export function blankCard(today: string): CardDetails {
   return {
     name: '',
     dateMade: today,
@@ -33,7 +33,10 @@ export function blankCard(today: string): Details {
   }
 }
 
-export function formValuesOf(details: Details, locale: Locale): CardFormValues {
+export function formValuesOf(
+  details: CardDetails,
+  locale: Locale,
+): CardFormValues {
   const { name, suit, statement } = details
   const dateMade = formatPeriod(periodMade(details), locale)
   return { name, dateMade, suit, statement }
@@ -47,7 +50,7 @@ export function valuesForNextCard({
 }
 
 /** Reads a form that was opened on `opened`. */
-export function cardFormSchema(opened: Details, dates: DateContext) {
+export function cardFormSchema(opened: CardDetails, dates: DateContext) {
   // A date that was left alone stands, though a device in another time zone may have set it to our tomorrow.
   const openedDate = formValuesOf(opened, dates.locale).dateMade
   return z
@@ -60,7 +63,7 @@ export function cardFormSchema(opened: Details, dates: DateContext) {
       suit: z.enum(SUITS),
       statement: typed(statementText),
     })
-    .transform(({ dateMade, ...rest }): Details => ({
+    .transform(({ dateMade, ...rest }): CardDetails => ({
       ...rest,
       dateMade: dateMade.firstDay,
       datePrecision: dateMade.precision,
@@ -76,9 +79,9 @@ export function changedFields<Fields extends object>(
 
 /** A date and its precision go together, or a synced edit could leave half of each. */
 export function changedDetails(
-  before: Details,
-  after: Details,
-): Partial<Details> {
+  before: CardDetails,
+  after: CardDetails,
+): Partial<CardDetails> {
   const changes = changedFields(before, after)
   const { dateMade, datePrecision } = after
   return changes.dateMade || changes.datePrecision

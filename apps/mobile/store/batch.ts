@@ -1,7 +1,6 @@
 import { type PayloadAction, createSlice } from '@reduxjs/toolkit'
-import type { CardDetails } from '@/data/card-writes'
 import type { PickedPicture } from '@/data/picked-picture'
-import type { CardFormValues } from '@/lib/card-form'
+import type { CardDetails, CardFormValues } from '@/lib/card-form'
 import type { PickedFile } from '@/lib/services'
 
 /** What was found out about a picked file. It has neither until it has been read. */

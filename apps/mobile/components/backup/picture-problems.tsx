@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/text'
 import type { PictureProblem } from '@/export/backup/contents'
 
 const FAULTS: Record<PictureProblem['fault'], string> = {
-  missing: 'Picture missing',
-  damaged: 'Picture damaged',
-  syncing: 'Picture still syncing',
+  missing: 'Image missing',
+  damaged: 'Image damaged',
+  syncing: 'Image syncing',
 }
 
 interface Props {
