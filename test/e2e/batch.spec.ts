@@ -9,6 +9,8 @@ import {
   fillDisk,
   listStoredFiles,
   makePicture,
+  openSample,
+  scrollThroughGrid,
   sha256,
   sharedFile,
   test,
@@ -157,4 +159,18 @@ test('text typed before a batch of unreadable files is kept for another pick', a
 
   await expect(page.getByText('2 files passed over')).toBeVisible()
   await expect(field(page, 'Name')).toHaveValue('Sun')
+})
+
+test('the summary is in sight though the deck was scrolled down', async ({
+  page,
+}) => {
+  await openSample(page, { sample: 40, pictures: 2 })
+  await scrollThroughGrid(page, 40)
+  await control(page, 'Add Card').click()
+  await chooseFiles(page, 'Choose from library', await makePictures(2))
+  await expect(field(page, 'Name')).toBeFocused()
+  await page.keyboard.type('One\nTwo\n')
+
+  await expect(page).toHaveURL('/')
+  await expect(page.getByText('2 cards added')).toBeInViewport()
 })

@@ -47,7 +47,11 @@ export function DeckBar() {
                 color={main ? 'primary-foreground' : 'foreground'}
               />
             </View>
-            <Text variant="label" className="text-[12px] leading-[16px]">
+            <Text
+              maxFontSizeMultiplier={1.5}
+              variant="label"
+              className="text-[12px] leading-[16px]"
+            >
               {label}
             </Text>
           </Pressable>

@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text'
 import { useOpenCard } from '@/hooks/use-browsing'
 import { useReturnToInterruptedForm } from '@/hooks/use-card-draft'
 import { useCardResults } from '@/hooks/use-card-results'
+import { useAppSelector } from '@/hooks/use-store'
 import { type CardFilter, WHOLE_DECK } from '@/lib/card-filter'
 import { countOf, formatNumber } from '@/lib/wording'
 import { useCardCountQuery } from '@/store/cards'
@@ -31,6 +32,7 @@ const FILTERS: Record<Shown, CardFilter> = {
 export function DeckScreen() {
   const router = useRouter()
   const { total } = useCardResults(WHOLE_DECK)
+  const inBatch = useAppSelector(({ batch }) => batch.stage === 'open')
   useReturnToInterruptedForm()
   return (
     <Page>
@@ -62,7 +64,8 @@ export function DeckScreen() {
           <EmptyDeck />
         </ScrollBody>
       ) : (
-        <DeckGrid />
+        // A batch starts the grid afresh, so that its summary is in sight at the top.
+        <DeckGrid key={String(inBatch)} />
       )}
       <DeckBar />
     </Page>
