@@ -11,6 +11,18 @@ export interface SamplePicture {
 }
 
 const THUMBNAIL_LONG_EDGE = 400
+const MOST_PAINTINGS = 500
+
+async function paint(index: number, seed: number) {
+  const canvas = paintCard(index, seed)
+  const [original, thumbnail] = await Promise.all([
+    toJpeg(canvas),
+    toJpeg(shrink(canvas, THUMBNAIL_LONG_EDGE)),
+  ])
+  return { original, thumbnail, width: canvas.width, height: canvas.height }
+}
+
+const paintings: ReturnType<typeof paint>[] = []
 
 /** Paints a picture, and stores it with its thumbnail. */
 export async function storePicture(
@@ -18,11 +30,11 @@ export async function storePicture(
   index: number,
   seed: number,
 ): Promise<SamplePicture> {
-  const canvas = paintCard(index, seed)
-  const [original, thumbnail] = await Promise.all([
-    toJpeg(canvas),
-    toJpeg(shrink(canvas, THUMBNAIL_LONG_EDGE)),
-  ])
+  const { thumbnail, width, height, ...painting } = await (paintings[
+    index % MOST_PAINTINGS
+  ] ??= paint(index, seed))
+  // Bytes after a JPEG's end are ignored, and make each use of a painting a file of its own.
+  const original = new Blob([painting.original, String(index)])
   const sha256 = await crypto.sha256(
     new Uint8Array(await original.arrayBuffer()),
   )
@@ -35,7 +47,6 @@ export async function storePicture(
     return file.path
   }
 
-  const { width, height } = canvas
   return {
     facts: { sha256, format: 'jpg', width, height, byteSize: original.size },
     originalPath: await store('originals', original),
